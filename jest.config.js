@@ -1,0 +1,48 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native(-community)?',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'd3-',
+  'internmap',
+]
+
+const sharedConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+}
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],
+    setupFiles: ['<rootDir>/test/setupNativeMocks.ts'],
+    fakeTimers: { enableGlobally: true },
+  }
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/native/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+}
