@@ -1,0 +1,4 @@
+export interface HapticsService {
+  notifySuccess(): void
+  notifyWarning(): void
+}

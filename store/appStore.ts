@@ -1,0 +1,51 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { createDatabase, type Database } from '@/domain/database'
+import { toIsoDate, type IsoDate } from '@/domain/dates'
+import type { Services } from '@/services/services'
+
+import { DEFAULT_SETTINGS, type Settings } from './settings'
+
+export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'corrupt' | 'newerVersion'
+
+export interface AppState {
+  loadStatus: LoadStatus
+  database: Database
+  settings: Settings
+  today: IsoDate
+  /** Increases with every change that the user makes on this device; a merge leaves it as it is. */
+  localChangeCount: number
+}
+
+/** Actions are plain functions that take this store as their first parameter. */
+export interface AppStore extends StoreApi<AppState> {
+  services: Services
+  /** Runs `task` after every earlier task has settled. All storage writes go through it. */
+  enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result>
+}
+
+export function createAppStore(services: Services): AppStore {
+  const store = createStore<AppState>(() => ({
+    loadStatus: 'loading',
+    database: createDatabase(),
+    settings: DEFAULT_SETTINGS,
+    today: toIsoDate(services.getCurrentTime()),
+    localChangeCount: 0,
+  }))
+
+  let lastTask: Promise<unknown> = Promise.resolve()
+  function enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task)
+    lastTask = result.catch(() => undefined)
+    return result
+  }
+
+  return { ...store, services, enqueueWrite }
+}
+
+/** Prevents a write from replacing data that could not be read. */
+export function assertLoaded(store: AppStore): void {
+  const { loadStatus } = store.getState()
+  if (loadStatus !== 'ready')
+    throw new Error(`loadStatus must be "ready" to write, received "${loadStatus}"`)
+}
