@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react'
+
+import { TabHeader } from '@/components/ui/Headers'
+import { Screen } from '@/components/ui/Screen'
+
+export function PlanScreen(): ReactNode {
+  return <Screen header={<TabHeader title="Plan" />}>{null}</Screen>
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react'
+
+import { StackHeader } from '@/components/ui/Headers'
+import { Screen } from '@/components/ui/Screen'
+
+export function SyncSettingsScreen(): ReactNode {
+  return <Screen header={<StackHeader title="SyncSettings" />}>{null}</Screen>
+}
