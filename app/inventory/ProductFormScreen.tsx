@@ -1,8 +1,91 @@
 import type { ReactNode } from 'react'
 
-import { StackHeader } from '@/components/ui/Headers'
-import { Screen } from '@/components/ui/Screen'
+import { FormScreen } from '@/components/form/FormScreen'
+import type { SaveResult } from '@/components/form/useFormSave'
+import { Text } from '@/components/ui/Text'
+import { formatCount } from '@/domain/labels'
+import { toProductDraft, type ProductValues } from '@/domain/productInput'
+import { hasProductRecords, isAnalysisChanged, listAnalysisMismatches } from '@/domain/products'
+import type { Product, ProductKind } from '@/domain/records'
+import { getDimension } from '@/domain/units'
+import { useAppState, useAppStore } from '@/hooks/useAppStore'
+import { useInitialRecord } from '@/hooks/useInitialRecord'
+import { useRequestConfirmation } from '@/hooks/useOverlay'
+import { addProduct, saveProduct } from '@/store/productActions'
 
-export function ProductFormScreen(): ReactNode {
-  return <Screen header={<StackHeader title="ProductForm" />}>{null}</Screen>
+import { OpeningStockField, PackageFields } from './PackageFields'
+import { ProductAnalysisFields } from './ProductAnalysisFields'
+import { ProductTypeFields } from './ProductTypeFields'
+import { useDeleteProduct } from './useDeleteProduct'
+import { useProductForm } from './useProductForm'
+import type { ScreenProps } from '../navigation/routes'
+
+function NewProductForm({ productId, kind }: { productId: string; kind?: ProductKind }): ReactNode {
+  const store = useAppStore()
+  const form = useProductForm(undefined, kind)
+
+  async function saveValues(values: ProductValues): Promise<SaveResult> {
+    await addProduct(store, toProductDraft(productId, values), values.openingQuantity)
+    return { message: 'Product added' }
+  }
+
+  return (
+    <FormScreen title="New product" form={form} saveLabel="Save product" onSave={saveValues}>
+      <ProductTypeFields form={form} isDimensionFixed={false} />
+      <ProductAnalysisFields form={form} />
+      <PackageFields form={form} isDimensionFixed={false} />
+      <OpeningStockField form={form} />
+    </FormScreen>
+  )
+}
+
+function EditProductForm({ product }: { product: Product }): ReactNode {
+  const store = useAppStore()
+  const requestConfirmation = useRequestConfirmation()
+  const confirmAndDelete = useDeleteProduct(product)
+  const form = useProductForm(product)
+  const hasRecords = useAppState(({ database }) => hasProductRecords(database, product.id))
+
+  async function saveValues(values: ProductValues): Promise<SaveResult> {
+    const draft = { ...product, ...toProductDraft(product.id, values) }
+    const mismatchCount = isAnalysisChanged(product, draft)
+      ? listAnalysisMismatches(store.getState().database, draft).length
+      : 0
+    const choice =
+      mismatchCount > 0 &&
+      (await requestConfirmation({
+        title: 'Correct earlier entries?',
+        message: `${formatCount(mismatchCount, 'entry', 'entries')} used the old analysis. If that was a mistake, Sward can work out the nitrogen again, in past seasons too. If the product itself changed, keep them.`,
+        confirmLabel: 'Correct the entries',
+        cancelLabel: 'Keep them as they are',
+      }))
+    if (choice === 'dismissed') return null
+    await saveProduct(store, draft, { shouldCorrectEntries: choice === 'confirmed' })
+    return { message: 'Product saved' }
+  }
+
+  return (
+    <FormScreen
+      title="Edit product"
+      form={form}
+      saveLabel="Save product"
+      onSave={saveValues}
+      deleteAction={{ label: 'Delete product', onDelete: confirmAndDelete }}
+    >
+      <ProductTypeFields form={form} isDimensionFixed={hasRecords} />
+      <ProductAnalysisFields form={form} hasStoredDensity={product.densityLbPerGal !== null} />
+      <PackageFields form={form} isDimensionFixed={hasRecords} />
+      {hasRecords && (
+        <Text variant="caption" color="textSecondary">
+          Its records are by {getDimension(product.unit)}, so its unit is too. The package fills in
+          your next restock; to correct what you paid, edit that restock.
+        </Text>
+      )}
+    </FormScreen>
+  )
+}
+
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactNode {
+  const product = useInitialRecord('product', route.params.productId)
+  return product ? <EditProductForm product={product} /> : <NewProductForm {...route.params} />
 }
