@@ -8,6 +8,7 @@ import { createDevCalendar } from './createDevCalendar'
 import { createDevStorage } from './createDevStorage'
 import { createDevSyncStore } from './createDevSyncStore'
 import { GERMAN_LOCALE, US_LOCALE } from './locales'
+import { addStorageFault } from './storageFaults'
 
 /** `parameters` is the page's query string; docs/development.md lists what it accepts. */
 export function createDevServices(parameters: URLSearchParams): Services {
@@ -16,7 +17,10 @@ export function createDevServices(parameters: URLSearchParams): Services {
   const getCurrentTime = (): Date => new Date(Date.now() + clockOffsetMs)
 
   return {
-    storage: createDevStorage(parameters, toIsoDate(getCurrentTime())),
+    storage: addStorageFault(
+      createDevStorage(parameters, toIsoDate(getCurrentTime())),
+      parameters.get('storage'),
+    ),
     syncStore: createDevSyncStore(parameters),
     calendar: createDevCalendar(parameters),
     datePicker: { presentation: 'inline', InlineDatePicker: BrowserDatePicker },
