@@ -2,7 +2,7 @@ import { z } from 'zod/v3'
 
 import { MAX_SNAPSHOT_BYTES } from '@/domain/limits'
 import { SCHEMA_VERSION, type StoredRecord } from '@/domain/records'
-import { dataRecordSchema, deletionMarkerSchema } from '@/domain/recordSchemas'
+import { validateRecord } from '@/domain/validateRecord'
 
 const FORMAT_NAME = 'sward'
 
@@ -85,11 +85,6 @@ function parseEnvelope(
 
 function hasStringId(value: unknown): value is StoredRecord {
   return typeof (value as { id?: unknown } | null)?.id === 'string'
-}
-
-function validateRecord(value: unknown): z.SafeParseReturnType<unknown, StoredRecord> {
-  const isMarker = hasStringId(value) && value.deleted && !('recordType' in value)
-  return (isMarker ? deletionMarkerSchema : dataRecordSchema).safeParse(value)
 }
 
 /** Never rejects for any `text`. One invalid record rejects the whole file. */
