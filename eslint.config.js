@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config')
 const expoConfig = require('eslint-config-expo/flat')
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**']
-const TOOL_FILES = ['*.config.{js,ts}', 'dev/**', 'plugins/**']
+const TOOL_FILES = ['*.config.{js,ts}', 'dev/**', 'plugins/**', 'scripts/**']
 
 const PLATFORM_PACKAGES = [
   'react',

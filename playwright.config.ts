@@ -1,20 +1,11 @@
-import { execSync } from 'node:child_process'
-
 import { defineConfig } from '@playwright/test'
+
+import { findChromium } from './e2e/findChromium'
 
 const PREVIEW_PORT = 8090
 
 /** Set `SWARD_URL` to test a running `npm run dev` instead of a fresh export. */
 const externalUrl = process.env.SWARD_URL
-
-function findChromium() {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execSync('command -v chromium || command -v chromium-browser || command -v google-chrome')
-      .toString()
-      .trim()
-  )
-}
 
 export default defineConfig({
   testDir: 'e2e',

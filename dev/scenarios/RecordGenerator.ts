@@ -14,6 +14,7 @@ import {
   type ProductCap,
   type Property,
 } from '@/domain/records'
+import { stampRecord } from '@/domain/stampRecord'
 
 import type { SampleProduct } from './sampleProducts'
 
@@ -58,8 +59,8 @@ export class RecordGenerator {
 
   /** Timestamps are early on `createdOn`, and increase with each record. */
   private addRecord<Item extends DataRecord>(draft: Draft<Item>, createdOn: IsoDate): Item {
-    const timestamp = new Date(Date.parse(createdOn) + this.records.length).toISOString()
-    const record = { ...draft, createdAt: timestamp, updatedAt: timestamp, deleted: false } as Item
+    const createdAt = new Date(Date.parse(createdOn) + this.records.length)
+    const record = stampRecord(draft, undefined, createdAt) as Item
     this.records.push(record)
     return record
   }
