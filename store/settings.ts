@@ -8,6 +8,8 @@ export interface Settings {
   selectedPropertyId: string | null
   isSyncEnabled: boolean
   lastSyncAt: string | null
+  /** The fingerprint of the records in the last push; see `getFingerprint`. */
+  pushedFingerprint: string | null
   /** Null uses the device's default calendar. */
   calendarId: string | null
   tankSizeGal: number | null
@@ -20,6 +22,7 @@ export const DEFAULT_SETTINGS: Settings = {
   selectedPropertyId: null,
   isSyncEnabled: true,
   lastSyncAt: null,
+  pushedFingerprint: null,
   calendarId: null,
   tankSizeGal: null,
   carrierGalPer1k: null,
