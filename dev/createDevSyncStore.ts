@@ -1,5 +1,7 @@
 import type { SyncStore } from '@/services/syncStore'
 
+import { FakeSyncStore } from './fakeSyncStore'
+
 export function createDevSyncStore(_parameters: URLSearchParams): SyncStore {
-  return { isAvailable: async () => false, pull: async () => [], push: async () => undefined }
+  return new FakeSyncStore()
 }

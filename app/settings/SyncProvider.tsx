@@ -1,5 +1,29 @@
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
+import { AppState } from 'react-native'
 
+import { useAppStore } from '@/hooks/useAppStore'
+import { SyncControllerContext } from '@/hooks/useSync'
+import { createSyncController } from '@/store/syncController'
+
+import { usePropertySyncNotices } from './usePropertySyncNotices'
+
+/** Runs sync in the background for as long as the app is open. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
-  return children
+  const store = useAppStore()
+  const [controller] = useState(() => createSyncController(store))
+  usePropertySyncNotices(controller)
+
+  useEffect(() => controller.start(), [controller])
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // Timers stop in the background, so a debounced save would wait until the next launch.
+      const shouldFlush =
+        appState === 'background' && controller.statusStore.getState().state === 'pending'
+      if (appState === 'active' || shouldFlush) void controller.syncNow()
+    })
+    return () => subscription.remove()
+  }, [controller])
+
+  return <SyncControllerContext value={controller}>{children}</SyncControllerContext>
 }
