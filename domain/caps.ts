@@ -23,32 +23,35 @@ export function getCapStatus({
   return ratio >= WARNING_RATIO - FLOAT_TOLERANCE ? 'warning' : 'ok'
 }
 
+/** The part of a cap that the arithmetic needs, so that an unsaved cap can be previewed. */
+export type CapTerms = Pick<ProductCap, 'capAmount' | 'unit' | 'basis'>
+
 type ProductUse = Pick<Application, 'amount' | 'unit' | 'areaSqFt' | 'densityLbPerGal'>
 
 /**
  * Returns what one use adds to `cap`, in the cap's unit. A `per1k` rate is not weighted by area,
  * because a label limit holds for every treated spot.
  */
-export function calculateCapAmount(cap: ProductCap, use: ProductUse): number {
+export function calculateCapAmount(cap: CapTerms, use: ProductUse): number {
   const { amount, unit, densityLbPerGal } = use
   const capUnitAmount =
     convertAmount({ amount, fromUnit: unit, toUnit: cap.unit, densityLbPerGal }) ?? 0
   return cap.basis === 'per1k' ? calculateRatePer1k(capUnitAmount, use.areaSqFt) : capUnitAmount
 }
 
-export interface CapUsage {
-  cap: ProductCap
+export interface CapUsage<Cap extends CapTerms = ProductCap> {
+  cap: Cap
   usedAmount: number
   status: CapStatus
   applications: Application[]
 }
 
 /** `propertyApplications` are the applications of the cap's property. */
-export function calculateCapUsage(
-  cap: ProductCap,
+export function calculateCapUsage<Cap extends CapTerms & Pick<ProductCap, 'productId'>>(
+  cap: Cap,
   propertyApplications: readonly Application[],
   season: DateRange,
-): CapUsage {
+): CapUsage<Cap> {
   const applications = propertyApplications.filter(
     ({ productId, date }) => productId === cap.productId && isInRange(date, season),
   )
