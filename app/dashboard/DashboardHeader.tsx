@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Settings from 'lucide-react-native/icons/settings'
 import { useState, type ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/Layout'
@@ -41,7 +41,9 @@ export function DashboardHeader(): ReactNode {
           >
             {name}
           </Text>
-          <ChevronDown size={22} color={colors.text} />
+          <View>
+            <ChevronDown size={22} color={colors.text} />
+          </View>
         </Row>
         <Text variant="caption" color="textSecondary">
           {joinDetails(formatter.formatMeasure(areaSqFt, 'area'), grassType)}

@@ -102,7 +102,7 @@ export function SeasonActivity({
           tone="warning"
           icon={Droplet}
           title={`${formatCount(uncountedApplications.length, 'feeding')} not counted`}
-          message="Add the missing density to complete your total"
+          message="Add a density to complete your total"
           onPress={() => navigation.navigate('Nitrogen')}
         />
       )}

@@ -18,6 +18,7 @@ import { SPACING } from '@/constants/theme'
 import { calculateSeasonNitrogen } from '@/domain/nitrogen'
 import { getOwnedRecords, getProperties } from '@/domain/queries'
 import type { Property } from '@/domain/records'
+import { filterByName } from '@/domain/search'
 import { getSeasonWindow } from '@/domain/season'
 import { useAppStore, useDatabase, useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -78,18 +79,22 @@ export function PropertySheet({ onClose }: { onClose(): void }): ReactNode {
   const runWrite = useRunWrite()
   const properties = getProperties(useDatabase())
   const [query, setQuery] = useState('')
-  const matchingProperties = properties.filter(({ name }) =>
-    name.toLowerCase().includes(query.trim().toLowerCase()),
-  )
+  const matchingProperties = filterByName(properties, query)
 
   function openForm(params?: { propertyId: string }): void {
     onClose()
     navigation.navigate('PropertyForm', params)
   }
 
+  const isLongList = properties.length >= MIN_SEARCHABLE_PROPERTY_COUNT
+  const addButton = (
+    <Button variant="secondary" icon={Plus} label="Add a lawn" onPress={() => openForm()} />
+  )
+
   return (
     <Sheet title="Your lawns" subtitle="With this season’s nitrogen" onClose={onClose}>
-      {properties.length >= MIN_SEARCHABLE_PROPERTY_COUNT && (
+      {isLongList && addButton}
+      {isLongList && (
         <Input label="Search lawns" value={query} onChangeText={setQuery} autoCorrect={false} />
       )}
       {matchingProperties.length === 0 && <Text color="textSecondary">No lawn has that name.</Text>}
@@ -106,7 +111,7 @@ export function PropertySheet({ onClose }: { onClose(): void }): ReactNode {
           />
         ))}
       </SheetRows>
-      <Button variant="secondary" icon={Plus} label="Add a lawn" onPress={() => openForm()} />
+      {!isLongList && addButton}
     </Sheet>
   )
 }

@@ -6,6 +6,7 @@ import { getProductStock } from '@/domain/inventory'
 import { FORM_LABELS, joinDetails } from '@/domain/labels'
 import { getProducts } from '@/domain/queries'
 import type { Product, ProductKind } from '@/domain/records'
+import { filterByName } from '@/domain/search'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -48,11 +49,9 @@ export function ProductSheet(props: ProductSheetProps): ReactNode {
   const [query, setQuery] = useState('')
 
   const products = getProducts(database).filter((product) => isProductListed?.(product) ?? true)
-  const matchingProducts = products
-    .filter(({ name }) => name.toLowerCase().includes(query.trim().toLowerCase()))
-    .sort(
-      (left, right) => Number(right.kind === preferredKind) - Number(left.kind === preferredKind),
-    )
+  const matchingProducts = filterByName(products, query).sort(
+    (left, right) => Number(right.kind === preferredKind) - Number(left.kind === preferredKind),
+  )
 
   function closeAndRun(action: () => void): void {
     onClose()

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   large: { minHeight: 54, borderRadius: RADIUS.button, paddingHorizontal: SPACING.lg },
-  small: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.field, paddingHorizontal: SPACING.md },
+  small: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.field, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
 })

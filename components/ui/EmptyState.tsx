@@ -33,7 +33,7 @@ export function EmptyState({
         <Text role="heading" variant="section" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center">
           {message}
         </Text>
       </Column>
