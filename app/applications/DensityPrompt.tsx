@@ -1,0 +1,36 @@
+import Droplet from 'lucide-react-native/icons/droplet'
+import type { ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+
+import { DecimalField } from '@/components/form/DecimalField'
+import { AlertRow } from '@/components/ui/AlertRow'
+import { getDimension } from '@/domain/units'
+import { useFormatter } from '@/hooks/useFormatter'
+
+import type { FormPartProps } from './useApplicationForm'
+
+/** Asks for the density of an inventory liquid with nitrogen. Leaving it blank still saves. */
+export function DensityPrompt({ form: { control } }: FormPartProps): ReactNode {
+  const { measures } = useFormatter()
+  const [analysis, productUnit] = useWatch({ control, name: ['analysis', 'productUnit'] })
+  const hasStoredDensity = typeof analysis.densityLbPerGal === 'number'
+  if (!analysis.nPct || hasStoredDensity || getDimension(productUnit) === 'weight') return null
+
+  return (
+    <>
+      <AlertRow
+        tone="warning"
+        icon={Droplet}
+        title="Add the density to count its nitrogen"
+        message="It’s on the label or safety data sheet. Earlier feedings are filled in too."
+      />
+      <DecimalField
+        control={control}
+        name="analysis.densityLbPerGal"
+        label="Density"
+        measure={measures.density}
+        placeholder="Add now or later"
+      />
+    </>
+  )
+}
