@@ -1,5 +1,8 @@
 export type PaperSize = 'letter' | 'a4'
 
+/** iOS takes it from the printer's options, and Android from the document's `@page` rule. */
+export const PAGE_MARGIN_PT = 40
+
 export interface PdfDocument {
   fileName: string
   html: string
