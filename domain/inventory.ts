@@ -1,7 +1,8 @@
 import type { Database } from './database'
 import { FLOAT_TOLERANCE } from './limits'
+import { calculatePackagePrice } from './products'
 import { getOwnedRecords, getProductApplications } from './queries'
-import type { Application, Product, Restock, StockAdjustment } from './records'
+import type { Application, Draft, Product, Restock, StockAdjustment } from './records'
 import { compareStrings } from './sorting'
 import { convertAmount, type Unit } from './units'
 
@@ -69,8 +70,12 @@ function listMovements({
   )
 }
 
-/** Replays the records in creation order. Stock is never stored, so merged devices agree on it. */
+/**
+ * Replays the records in creation order. Stock is never stored, so merged devices agree on it.
+ * Until the first restock with a cost, the stock is valued at the package price.
+ */
 function calculateStock(product: Product, records: StockRecords): Stock {
+  const packageUnitCost = calculatePackagePrice(product, 1)
   let onHand = 0
   let averageCost: number | null = null
   for (const movement of listMovements(records)) {
@@ -81,14 +86,14 @@ function calculateStock(product: Product, records: StockRecords): Stock {
     const quantity = toProductUnit(product, { amount: movement.quantity, unit: movement.unit }) ?? 0
     if (movement.recordType === 'restock' && movement.totalCost !== null && quantity > 0) {
       const { totalCost } = movement
-      const costPerUnit: number = averageCost ?? totalCost / quantity
+      const costPerUnit: number = averageCost ?? packageUnitCost ?? totalCost / quantity
       averageCost = calculateAverageCost({ onHand, costPerUnit, quantity, totalCost })
     }
     onHand += quantity
   }
 
   if (Math.abs(onHand) < FLOAT_TOLERANCE) onHand = 0
-  const costPerUnit = averageCost ?? getPackageUnitCost(product)
+  const costPerUnit = averageCost ?? packageUnitCost
   return {
     onHand,
     costPerUnit,
@@ -96,18 +101,19 @@ function calculateStock(product: Product, records: StockRecords): Stock {
   }
 }
 
-function getPackageUnitCost({ packageCost, packageSize }: Product): number | null {
-  return packageCost !== null && packageSize !== null ? packageCost / packageSize : null
+function getStockRecords(database: Database, productId: string): StockRecords {
+  return {
+    restocks: getOwnedRecords(database, 'restock', productId),
+    adjustments: getOwnedRecords(database, 'stockAdjustment', productId),
+    applications: getProductApplications(database, productId),
+  }
 }
 
 const stockCache = new WeakMap<Product, StockRecords & { stock: Stock }>()
 
 /** Returns the same object until a record of `product` changes. */
 export function getProductStock(database: Database, product: Product): Stock {
-  const restocks = getOwnedRecords(database, 'restock', product.id)
-  const adjustments = getOwnedRecords(database, 'stockAdjustment', product.id)
-  const applications = getProductApplications(database, product.id)
-
+  const { restocks, adjustments, applications } = getStockRecords(database, product.id)
   const cached = stockCache.get(product)
   if (
     cached?.restocks === restocks &&
@@ -119,4 +125,24 @@ export function getProductStock(database: Database, product: Product): Stock {
   const stock = calculateStock(product, { restocks, adjustments, applications })
   stockCache.set(product, { restocks, adjustments, applications, stock })
   return stock
+}
+
+/** Sorts after every stored timestamp. */
+const UNSAVED_TIMESTAMP = '9999-12-31T23:59:59.999Z'
+
+/** Returns the stock as it would be once `draft`, a new or an edited restock, is saved. */
+export function previewRestock(database: Database, product: Product, draft: Draft<Restock>): Stock {
+  const records = getStockRecords(database, product.id)
+  const createdAt = draft.createdAt ?? UNSAVED_TIMESTAMP
+  const restocks = [
+    ...records.restocks.filter(({ id }) => id !== draft.id),
+    { ...draft, createdAt, updatedAt: createdAt, deleted: false },
+  ]
+  return calculateStock(product, { ...records, restocks })
+}
+
+/** Returns `countedQuantity` minus the recorded stock, both in the product's unit. */
+export function calculateRecountDifference(stock: Stock, countedQuantity: number): number {
+  const difference = countedQuantity - stock.onHand
+  return Math.abs(difference) < FLOAT_TOLERANCE ? 0 : difference
 }

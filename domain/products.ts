@@ -10,7 +10,7 @@ import type {
   ProductCap,
   ProductForm,
 } from './records'
-import { getConvertibleUnits, type Unit } from './units'
+import { getConvertibleUnits, getDimension, type Unit } from './units'
 
 const DEFAULT_UNITS: Record<UnitSystem, Record<ProductForm, Unit>> = {
   us: { granular: 'lb', liquid: 'fl_oz' },
@@ -25,6 +25,11 @@ export function getDefaultUnit(form: ProductForm, unitSystem: UnitSystem): Unit 
 export function listUnitsForForm(form: ProductForm): Unit[] {
   const weightUnits = getConvertibleUnits('lb')
   return form === 'liquid' ? [...getConvertibleUnits('gal'), ...weightUnits] : weightUnits
+}
+
+/** True when an amount in the product's unit holds nitrogen that cannot be computed. */
+export function isDensityMissing({ nPct, unit, densityLbPerGal }: Product): boolean {
+  return nPct > 0 && getDimension(unit) === 'volume' && densityLbPerGal === null
 }
 
 /** Returns the price of `quantity`, in the product's unit, at the package price; null without one. */

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form'
 
 import { DecimalField } from '@/components/form/DecimalField'
 import { toUnitOptions, UnitButton } from '@/components/form/UnitButton'
+import { Card } from '@/components/ui/Card'
 import { Grid } from '@/components/ui/Grid'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { readDecimal } from '@/domain/fieldSchemas'
@@ -16,10 +17,12 @@ interface PackageFieldsProps {
   form: ProductFormHandle
   /** When true, only the units of the current dimension are offered. */
   isDimensionFixed: boolean
+  /** Shown under the package size and cost. */
+  children: ReactNode
 }
 
 /** A new unit converts a stored package size and relabels a typed one. */
-export function PackageFields({ form, isDimensionFixed }: PackageFieldsProps): ReactNode {
+export function PackageFields({ form, isDimensionFixed, children }: PackageFieldsProps): ReactNode {
   const { control } = form
   const formatter = useFormatter()
   const [productForm, unit, sizeInput, costInput] = useWatch({
@@ -47,29 +50,32 @@ export function PackageFields({ form, isDimensionFixed }: PackageFieldsProps): R
             : undefined
         }
       />
-      <Grid minColumnWidth={160}>
-        <DecimalField
-          control={control}
-          name="packageSize"
-          label="Package size"
-          placeholder="Optional"
-          suffix={
-            <UnitButton
-              title="Unit"
-              options={toUnitOptions(units)}
-              value={unit}
-              onChange={changeUnit}
-            />
-          }
-        />
-        <DecimalField
-          control={control}
-          name="packageCost"
-          label="Package cost"
-          placeholder="Optional"
-          suffix={formatter.currencyCode}
-        />
-      </Grid>
+      <Card>
+        <Grid minColumnWidth={150}>
+          <DecimalField
+            control={control}
+            name="packageSize"
+            label="Package size"
+            placeholder="Optional"
+            suffix={
+              <UnitButton
+                title="Unit"
+                options={toUnitOptions(units)}
+                value={unit}
+                onChange={changeUnit}
+              />
+            }
+          />
+          <DecimalField
+            control={control}
+            name="packageCost"
+            label="Package cost"
+            placeholder="Optional"
+            suffix={formatter.currencyCode}
+          />
+        </Grid>
+        {children}
+      </Card>
     </>
   )
 }

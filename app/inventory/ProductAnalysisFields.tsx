@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { AnalysisFields } from '@/components/form/AnalysisFields'
+import { Card } from '@/components/ui/Card'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { isBlank } from '@/domain/fieldSchemas'
 import { getDimension } from '@/domain/units'
@@ -30,12 +31,16 @@ export function ProductAnalysisFields({
         title="Analysis"
         detail={isFertilizer ? 'The three numbers on the label' : 'Only if it also feeds'}
       />
-      <AnalysisFields
-        control={control}
-        name="analysis"
-        hasSlowRelease={isFertilizer || hasNitrogen || !isBlank(slowReleasePct)}
-        hasDensity={productForm === 'liquid' || getDimension(unit) === 'volume' || hasStoredDensity}
-      />
+      <Card>
+        <AnalysisFields
+          control={control}
+          name="analysis"
+          hasSlowRelease={isFertilizer || hasNitrogen || !isBlank(slowReleasePct)}
+          hasDensity={
+            productForm === 'liquid' || getDimension(unit) === 'volume' || hasStoredDensity
+          }
+        />
+      </Card>
     </>
   )
 }

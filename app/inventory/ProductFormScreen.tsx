@@ -33,8 +33,9 @@ function NewProductForm({ productId, kind }: { productId: string; kind?: Product
     <FormScreen title="New product" form={form} saveLabel="Save product" onSave={saveValues}>
       <ProductTypeFields form={form} isDimensionFixed={false} />
       <ProductAnalysisFields form={form} />
-      <PackageFields form={form} isDimensionFixed={false} />
-      <OpeningStockField form={form} />
+      <PackageFields form={form} isDimensionFixed={false}>
+        <OpeningStockField form={form} />
+      </PackageFields>
     </FormScreen>
   )
 }
@@ -74,13 +75,14 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
     >
       <ProductTypeFields form={form} isDimensionFixed={hasRecords} />
       <ProductAnalysisFields form={form} hasStoredDensity={product.densityLbPerGal !== null} />
-      <PackageFields form={form} isDimensionFixed={hasRecords} />
-      {hasRecords && (
-        <Text variant="caption" color="textSecondary">
-          Its records are by {getDimension(product.unit)}, so its unit is too. The package fills in
-          your next restock; to correct what you paid, edit that restock.
-        </Text>
-      )}
+      <PackageFields form={form} isDimensionFixed={hasRecords}>
+        {hasRecords && (
+          <Text variant="caption" color="textSecondary">
+            Its records are by {getDimension(product.unit)}, so its unit is too. The package fills
+            in your next restock; to correct what you paid, edit that restock.
+          </Text>
+        )}
+      </PackageFields>
     </FormScreen>
   )
 }

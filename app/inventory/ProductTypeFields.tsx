@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form'
 import { SegmentedField } from '@/components/form/SegmentedField'
 import { SwitchField } from '@/components/form/SwitchField'
 import { TextField } from '@/components/form/TextField'
+import { Card } from '@/components/ui/Card'
 import { RowGroup } from '@/components/ui/RowGroup'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { FORM_LABELS, KIND_LABELS } from '@/domain/labels'
@@ -37,26 +38,28 @@ export function ProductTypeFields({ form, isDimensionFixed }: ProductTypeFieldsP
 
   return (
     <>
-      <TextField
-        control={control}
-        name="name"
-        label="Product name"
-        placeholder="As on the bag or jug"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <SegmentedField
-        control={control}
-        name="kind"
-        accessibilityLabel="Kind"
-        options={KIND_OPTIONS}
-      />
-      <SegmentedControl
-        accessibilityLabel="Form"
-        options={FORM_OPTIONS}
-        value={field.value}
-        onChange={changeProductForm}
-      />
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label="Product name"
+          placeholder="As on the bag or jug"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <SegmentedField
+          control={control}
+          name="kind"
+          accessibilityLabel="Kind"
+          options={KIND_OPTIONS}
+        />
+        <SegmentedControl
+          accessibilityLabel="Form"
+          options={FORM_OPTIONS}
+          value={field.value}
+          onChange={changeProductForm}
+        />
+      </Card>
       {field.value === 'granular' && (
         <RowGroup>
           <SwitchField

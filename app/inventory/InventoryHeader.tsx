@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus'
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+
+import { Input } from '@/components/form/Input'
+import { TabHeader } from '@/components/ui/Headers'
+import { IconButton } from '@/components/ui/IconButton'
+
+interface InventoryHeaderProps {
+  isSearchable: boolean
+  /** Null while the search field is closed. */
+  query: string | null
+  onChangeQuery(query: string | null): void
+  onAddProduct(): void
+}
+
+export function InventoryHeader(props: InventoryHeaderProps): ReactNode {
+  const { isSearchable, query, onChangeQuery, onAddProduct } = props
+  const isSearchOpen = query !== null
+  return (
+    <>
+      <TabHeader
+        title="Inventory"
+        subtitle="Shared by all your lawns"
+        actions={
+          <>
+            {isSearchable && (
+              <IconButton
+                icon={isSearchOpen ? X : Search}
+                accessibilityLabel={isSearchOpen ? 'Close search' : 'Search'}
+                onPress={() => onChangeQuery(isSearchOpen ? null : '')}
+              />
+            )}
+            <IconButton icon={Plus} accessibilityLabel="Add product" onPress={onAddProduct} />
+          </>
+        }
+      />
+      {isSearchable && isSearchOpen && (
+        <Input
+          label="Search products"
+          placeholder="Name, kind or N-P-K"
+          value={query}
+          onChangeText={onChangeQuery}
+          autoFocus
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+        />
+      )}
+    </>
+  )
+}
