@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native'
+import Droplet from 'lucide-react-native/icons/droplet'
+import type { ReactNode } from 'react'
+
+import { AlertRow } from '@/components/ui/AlertRow'
+import { Badge } from '@/components/ui/Badge'
+import { Column, Row } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { FLOAT_TOLERANCE } from '@/domain/limits'
+import { HIGH_NITROGEN_RATE_LB_PER_1K } from '@/domain/nitrogen'
+import type { Product } from '@/domain/records'
+import { calculateProductRequirement } from '@/domain/remainingNitrogen'
+import { useDatabase } from '@/hooks/useAppStore'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useSelectedProperty } from '@/hooks/useSelectedProperty'
+
+interface ProductRequirementSummaryProps {
+  product: Product
+  remainingLbPer1k: number
+}
+
+/** The remaining nitrogen as an amount of `product`, with whether the stock covers it. */
+export function ProductRequirementSummary({
+  product,
+  remainingLbPer1k,
+}: ProductRequirementSummaryProps): ReactNode {
+  const navigation = useNavigation()
+  const formatter = useFormatter()
+  const property = useSelectedProperty()
+  const requirement = calculateProductRequirement(useDatabase(), {
+    product,
+    property,
+    remainingLbPer1k,
+  })
+
+  if (!requirement) {
+    return (
+      <AlertRow
+        tone="warning"
+        icon={Droplet}
+        title="This liquid needs a density"
+        message="Add it to see how much reaches your goal"
+        onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
+      />
+    )
+  }
+
+  const { requiredAmount, shortfallAmount } = requirement
+  const applicationCount = Math.ceil(
+    remainingLbPer1k / HIGH_NITROGEN_RATE_LB_PER_1K - FLOAT_TOLERANCE,
+  )
+  return (
+    <Column accessible gap="none">
+      <Row justify="space-between" isWrapping>
+        <Text variant="figureMedium">{formatter.formatAmount(requiredAmount, product.unit)}</Text>
+        {shortfallAmount > 0 ? (
+          <Badge
+            tone="warning"
+            label={`${formatter.formatAmount(shortfallAmount, product.unit)} short`}
+          />
+        ) : (
+          <Badge tone="fertilizer" label="Your stock covers it" />
+        )}
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        reaches your goal on {formatter.formatMeasure(property.areaSqFt, 'area')}
+        {applicationCount > 1 && `, best split over ${applicationCount} or more feedings`}
+      </Text>
+    </Column>
+  )
+}

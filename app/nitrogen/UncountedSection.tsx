@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactNode } from 'react'
+
+import { ApplicationRow } from '@/components/ApplicationRow'
+import { AlertRow } from '@/components/ui/AlertRow'
+import { RowGroup } from '@/components/ui/RowGroup'
+import type { SeasonSummary } from '@/domain/seasonSummary'
+
+import { DensitySheet } from './DensitySheet'
+import { describeUncounted } from './seasonText'
+
+/** Lists the applications that lack a density, with one action that counts them all. */
+export function UncountedSection({ summary }: { summary: SeasonSummary }): ReactNode {
+  const navigation = useNavigation()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { uncountedApplications } = summary
+
+  return (
+    <>
+      <AlertRow
+        tone="warning"
+        title={describeUncounted(uncountedApplications.length)}
+        message="A liquid needs its density"
+        action={{ label: 'Add density', onPress: () => setIsSheetOpen(true) }}
+      />
+      <RowGroup>
+        {[...uncountedApplications].reverse().map((application) => (
+          <ApplicationRow
+            key={application.id}
+            application={application}
+            value={undefined}
+            valueCaption={undefined}
+            hasChevron
+            onPress={() =>
+              navigation.navigate('ApplicationForm', { applicationId: application.id })
+            }
+          />
+        ))}
+      </RowGroup>
+      {isSheetOpen && <DensitySheet summary={summary} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  )
+}
