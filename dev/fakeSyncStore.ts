@@ -3,34 +3,30 @@ import type { PullOptions, PushOptions, SkippedSnapshot, SyncStore } from '@/ser
 import { assertNotAborted } from '@/sync/abort'
 import { mergeRecords } from '@/sync/mergeRecords'
 
+import { FakeConnection } from './fakeConnection'
+
 /** The records of one cloud account, by id. Devices that share it sync with each other. */
 export type FakeCloudAccount = Map<string, StoredRecord>
 
 /** One device's connection to an in-memory cloud account. */
-export class FakeSyncStore implements SyncStore {
+export class FakeSyncStore extends FakeConnection implements SyncStore {
   readonly account: FakeCloudAccount
-  isSignedIn = true
-  /** Makes `pull` and `push` reject, as in airplane mode. */
-  shouldFail = false
-  /** The duration of each `pull` and `push`. */
-  delayMs = 0
   skippedSnapshots: readonly SkippedSnapshot[] = []
 
   constructor(account: FakeCloudAccount = new Map()) {
+    super()
     this.account = account
   }
 
-  async isAvailable(): Promise<boolean> {
-    return this.isSignedIn
-  }
-
   async pull({ signal }: PullOptions = {}): Promise<StoredRecord[]> {
-    await this.simulateRequest(signal)
+    await this.simulateRequest()
+    assertNotAborted(signal)
     return [...this.account.values()]
   }
 
   async push(records: readonly StoredRecord[], { signal }: PushOptions = {}): Promise<void> {
-    await this.simulateRequest(signal)
+    await this.simulateRequest()
+    assertNotAborted(signal)
     for (const record of mergeRecords([...this.account.values()], records)) {
       this.account.set(record.id, record)
     }
@@ -38,12 +34,5 @@ export class FakeSyncStore implements SyncStore {
 
   getSkippedSnapshots(): readonly SkippedSnapshot[] {
     return this.skippedSnapshots
-  }
-
-  private async simulateRequest(signal: AbortSignal | undefined): Promise<void> {
-    if (this.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.delayMs))
-    assertNotAborted(signal)
-    if (!this.isSignedIn) throw new Error('request failed: isSignedIn is false')
-    if (this.shouldFail) throw new Error('request failed: shouldFail is true')
   }
 }

@@ -1,0 +1,33 @@
+import { findControl, pressButton } from '../appDriver'
+
+const BANNER_TEXT = 'Sync off – data stays on this device'
+const STATUS_ROW_PATTERN = /^(Synced|Syncing…|Sync failed),/
+
+const openFromBanner = (page) => pressButton(page, BANNER_TEXT)
+
+async function openFromSettings(page) {
+  await pressButton(page, 'Settings')
+  await pressButton(page, STATUS_ROW_PATTERN)
+}
+
+function createState(name, parameters, open?) {
+  return { name: `sync-${name}`, parameters: { scenario: 'homeowner', ...parameters }, open }
+}
+
+export const STATES = [
+  createState('banner', { sync: 'off' }),
+  createState('banner-update', { sync: 'skipped' }),
+  createState('rows-failed', { sync: 'failing' }, (page) => pressButton(page, 'Settings')),
+  createState('synced', {}, openFromSettings),
+  createState('syncing', { sync: 'slow' }, openFromSettings),
+  createState('failed', { sync: 'failing' }, openFromSettings),
+  createState('skipped', { sync: 'skipped' }, openFromSettings),
+  createState('switched-off', {}, async (page) => {
+    await openFromSettings(page)
+    await findControl(page, 'switch', 'Sync across devices').click()
+  }),
+  createState('icloud-off', { sync: 'off' }, openFromBanner),
+  createState('directory-none', { syncDirectory: 'none' }, openFromBanner),
+  createState('directory-missing', { syncDirectory: 'missing' }, openFromBanner),
+  createState('directory-local', { syncDirectory: 'local' }, openFromSettings),
+]
