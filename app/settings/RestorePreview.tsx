@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Fence from 'lucide-react-native/icons/fence'
+import Gauge from 'lucide-react-native/icons/gauge'
+import type { ReactNode } from 'react'
+
+import { AlertRow } from '@/components/ui/AlertRow'
+import { Grid } from '@/components/ui/Grid'
+import { IconTile } from '@/components/ui/IconTile'
+import { Column, Row } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { CATEGORY_ICONS } from '@/constants/categoryIcons'
+import type { ToneName } from '@/constants/colors'
+import { formatCount } from '@/domain/labels'
+import type { RecordType } from '@/domain/records'
+import { useFormatter } from '@/hooks/useFormatter'
+import type { RestoreSummary } from '@/sync/restoreRecords'
+
+interface RecordGroup {
+  label: string
+  icon: LucideIcon
+  tone: ToneName
+  recordTypes: RecordType[]
+}
+
+const RECORD_GROUPS: RecordGroup[] = [
+  { label: 'Lawns', icon: Fence, tone: 'fertilizer', recordTypes: ['property'] },
+  {
+    label: 'Applications',
+    icon: CATEGORY_ICONS.fertilizer,
+    tone: 'fertilizer',
+    recordTypes: ['application'],
+  },
+  { label: 'Mows', icon: CATEGORY_ICONS.mow, tone: 'mow', recordTypes: ['mow'] },
+  { label: 'Plans', icon: CalendarDays, tone: 'pgr', recordTypes: ['plan'] },
+  { label: 'Products', icon: CATEGORY_ICONS.other, tone: 'herbicide', recordTypes: ['product'] },
+  {
+    label: 'Stock and limits',
+    icon: Gauge,
+    tone: 'other',
+    recordTypes: ['restock', 'stockAdjustment', 'seasonGoal', 'cap'],
+  },
+]
+
+function AddedCount({ group, count }: { group: RecordGroup; count: number }): ReactNode {
+  const { formatNumber } = useFormatter()
+  return (
+    <Row accessible gap="sm">
+      <IconTile icon={group.icon} tone={group.tone} />
+      <Column gap="none" isFlexible>
+        <Text variant="control" isTabular>
+          +{formatNumber(count)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {group.label}
+        </Text>
+      </Column>
+    </Row>
+  )
+}
+
+export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactNode {
+  const { addedCounts, addedCount, updatedCount, deletedCount } = summary
+  const addedGroups = RECORD_GROUPS.map((group) => ({
+    group,
+    count: group.recordTypes.reduce((sum, recordType) => sum + (addedCounts[recordType] ?? 0), 0),
+  })).filter(({ count }) => count > 0)
+
+  return (
+    <>
+      {addedCount > 0 && (
+        <Grid minColumnWidth={130}>
+          {addedGroups.map(({ group, count }) => (
+            <AddedCount key={group.label} group={group} count={count} />
+          ))}
+        </Grid>
+      )}
+      {updatedCount > 0 && (
+        <AlertRow
+          tone="other"
+          title={`Updates ${formatCount(updatedCount, 'record')}`}
+          message="The backup’s version was edited more recently."
+        />
+      )}
+      {deletedCount > 0 && (
+        <AlertRow
+          tone="warning"
+          title={`Removes ${formatCount(deletedCount, 'record')}`}
+          message="Deleted on the device that made the backup."
+        />
+      )}
+    </>
+  )
+}
