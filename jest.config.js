@@ -17,6 +17,8 @@ const sharedConfig = {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  // d3 resolves to .mjs files, which the presets' transform patterns do not match.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
 }
@@ -39,6 +41,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'unit',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/native/'],
     },
