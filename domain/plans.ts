@@ -29,7 +29,7 @@ export function listOpenPlans(database: Database, propertyId: string): PlannedAp
     .sort(compareByDate)
 }
 
-type PlanInput = Pick<
+export type PlanInput = Pick<
   PlannedApplication,
   'productId' | 'adHocProduct' | 'targetRate' | 'rateUnit' | 'areaSqFt'
 >

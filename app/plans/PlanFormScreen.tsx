@@ -1,8 +1,75 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
-import { StackHeader } from '@/components/ui/Headers'
-import { Screen } from '@/components/ui/Screen'
+import { FormScreen } from '@/components/form/FormScreen'
+import { NoteField } from '@/components/form/TextField'
+import type { SaveResult } from '@/components/form/useFormSave'
+import { Card } from '@/components/ui/Card'
+import { createPlanInput, toPlanInput } from '@/domain/planInput'
+import type { PlanValues } from '@/domain/planValidation'
+import type { ApplicationPrefill } from '@/domain/prefill'
+import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useInitialRecord } from '@/hooks/useInitialRecord'
+import { useSelectedProperty } from '@/hooks/useSelectedProperty'
+import { savePlans } from '@/store/planActions'
 
-export function PlanFormScreen(): ReactNode {
-  return <Screen header={<StackHeader title="PlanForm" />}>{null}</Screen>
+import { PlanFields } from './PlanFields'
+import { PinnedAmount, PlanPreview } from './PlanPreview'
+import { ScheduleFields } from './ScheduleFields'
+import { useCalendarActions } from './useCalendarActions'
+import { usePlanForm } from './usePlanForm'
+import type { ScreenProps } from '../navigation/routes'
+
+/** For a `planId` that was deleted before the screen opened. */
+const EMPTY_PREFILL: ApplicationPrefill = { type: 'fertilizer' }
+
+export function PlanFormScreen({ route: { params } }: ScreenProps<'PlanForm'>): ReactNode {
+  const store = useAppStore()
+  const formatter = useFormatter()
+  const property = useSelectedProperty()
+  const deleteWithUndo = useDeleteWithUndo()
+  const { addToCalendar } = useCalendarActions()
+  const newId = useNewRecordId()
+  const original = useInitialRecord('plan', 'planId' in params ? params.planId : undefined)
+  const [initialInput] = useState(() => {
+    const { database, today } = store.getState()
+    const context = { property, today, formatter }
+    if (original) return toPlanInput(database, original, context)
+    return createPlanInput(database, 'prefill' in params ? params.prefill : EMPTY_PREFILL, context)
+  })
+  const form = usePlanForm(initialInput)
+  const target = { id: original?.id ?? newId, property, original }
+
+  async function saveValues(values: PlanValues): Promise<SaveResult> {
+    const planIds = await savePlans(store, values, target)
+    // The form closes first: the plan is saved whatever the calendar answers.
+    const isReminderTurnedOn = values.reminder && !original?.reminder
+    if (isReminderTurnedOn && original?.status !== 'skipped') void addToCalendar(planIds)
+    return { message: planIds.length === 1 ? 'Plan saved' : `${planIds.length} plans saved` }
+  }
+
+  return (
+    <FormScreen
+      title={original ? 'Edit plan' : 'New plan'}
+      subtitle={property.name}
+      form={form}
+      saveLabel="Save plan"
+      onSave={saveValues}
+      deleteAction={
+        original && {
+          label: 'Delete plan',
+          onDelete: () => deleteWithUndo(original, 'Plan deleted'),
+        }
+      }
+      pinnedContent={<PinnedAmount form={form} target={target} />}
+    >
+      <PlanFields form={form} target={target} />
+      <PlanPreview form={form} target={target} />
+      <ScheduleFields form={form} target={target} />
+      <Card>
+        <NoteField control={form.control} name="note" />
+      </Card>
+    </FormScreen>
+  )
 }

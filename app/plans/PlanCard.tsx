@@ -1,0 +1,89 @@
+import Bell from 'lucide-react-native/icons/bell'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Grid } from '@/components/ui/Grid'
+import { CategoryTile } from '@/components/ui/IconTile'
+import { Column } from '@/components/ui/Layout'
+import { ListRow } from '@/components/ui/ListRow'
+import { SPACING } from '@/constants/theme'
+import { formatDate, formatRelativeDate } from '@/domain/dateFormat'
+import { joinDetails } from '@/domain/labels'
+import { formatPlanQuantity } from '@/domain/planFormat'
+import { useToday } from '@/hooks/useAppStore'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useTheme } from '@/hooks/useTheme'
+
+import type { PlanItemProps } from './PlanRow'
+import { PlanWarningRows } from './PlanWarningRows'
+import { useCalendarActions } from './useCalendarActions'
+import { useHasCalendarEvent } from './useCalendarStore'
+import { usePlanActions } from './usePlanActions'
+import { usePlanDetails } from './usePlanDetails'
+
+/** An open plan with its two most likely actions. */
+export function PlanCard({
+  plan,
+  warnings,
+  onOpen,
+  isDateShown,
+}: PlanItemProps & { isDateShown: boolean }): ReactNode {
+  const { colors } = useTheme()
+  const formatter = useFormatter()
+  const today = useToday()
+  const { name, isOverdue, estimate } = usePlanDetails(plan)
+  const { markDone, skipPlan } = usePlanActions(plan)
+  const { addToCalendar } = useCalendarActions()
+  const hasEvent = useHasCalendarEvent(plan.id)
+
+  const details = [
+    isDateShown && joinDetails(formatDate(plan.date, today), formatRelativeDate(plan.date, today)),
+    formatPlanQuantity(plan, estimate, formatter),
+    hasEvent && 'In your calendar',
+  ].filter(Boolean)
+  const hasAlarm = hasEvent && plan.reminder
+  const secondaryAction =
+    isOverdue || hasEvent
+      ? { label: 'Skip', onPress: skipPlan }
+      : { label: 'Add to Calendar', onPress: () => addToCalendar([plan.id]) }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={name}
+        subtitle={details.join('\n')}
+        accessibilityLabel={[name, ...details, hasAlarm && 'reminder on']
+          .filter(Boolean)
+          .join(', ')}
+        leading={<CategoryTile category={plan.type} />}
+        trailing={hasAlarm && <Bell size={18} color={colors.textSecondary} />}
+        hasChevron
+        onPress={() => onOpen(plan.id)}
+      />
+      <Column style={styles.footer}>
+        <PlanWarningRows warnings={warnings} />
+        <Grid minColumnWidth={120}>
+          <Button
+            size="small"
+            variant="secondary"
+            accessibilityLabel={`${secondaryAction.label}, ${name}`}
+            {...secondaryAction}
+          />
+          <Button
+            size="small"
+            label="Mark done"
+            accessibilityLabel={`Mark done, ${name}`}
+            onPress={markDone}
+          />
+        </Grid>
+      </Column>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingTop: SPACING.xs, gap: 0, overflow: 'hidden' },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+})

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
+import type { ReactNode } from 'react'
+
+import { AlertRow } from '@/components/ui/AlertRow'
+import { getGoalProgress } from '@/domain/goals'
+import { formatCount, joinDetails } from '@/domain/labels'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useSeasonSummary } from '@/hooks/useSeasonSummary'
+import { useCurrentSeason } from '@/hooks/useSelectedProperty'
+
+/** Where the open plans take the current season's nitrogen. */
+export function ProjectionRow(): ReactNode {
+  const navigation = useNavigation()
+  const { formatNitrogen, measures } = useFormatter()
+  const { plannedContributions, projectedLbPer1k, goalLbPer1k } =
+    useSeasonSummary(useCurrentSeason())
+  if (plannedContributions.length === 0) return null
+
+  const isOverGoal = getGoalProgress(projectedLbPer1k, goalLbPer1k).status === 'over'
+  return (
+    <AlertRow
+      tone={isOverGoal ? 'warning' : 'fertilizer'}
+      icon={TrendingUp}
+      title={`Season ends at ${formatNitrogen(projectedLbPer1k)} ${measures.nitrogenRate.shortLabel}`}
+      message={joinDetails(
+        `${formatCount(plannedContributions.length, 'feeding')} planned`,
+        goalLbPer1k !== null &&
+          `${isOverGoal ? 'over your goal of' : 'goal'} ${formatNitrogen(goalLbPer1k)}`,
+      )}
+      onPress={() => navigation.navigate('Nitrogen')}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form'
+
+import { useErrorRevalidation } from '@/components/form/useErrorRevalidation'
+import type { PlanTarget } from '@/domain/planDraft'
+import type { PlanFormInput } from '@/domain/planInput'
+import {
+  createPlanSchema,
+  readPlanQuantity,
+  type PlanQuantity,
+  type PlanValues,
+} from '@/domain/planValidation'
+import { useFormatter } from '@/hooks/useFormatter'
+
+import type { ApplicationForm } from '../applications/useApplicationForm'
+
+export type PlanForm = UseFormReturn<PlanFormInput, unknown, PlanValues>
+
+export interface PlanFormPartProps {
+  form: PlanForm
+  target: PlanTarget
+}
+
+export function usePlanForm(defaultValues: PlanFormInput): PlanForm {
+  const formatter = useFormatter()
+  const form = useForm<PlanFormInput, unknown, PlanValues>({
+    defaultValues,
+    resolver: (input, context, options) =>
+      zodResolver(createPlanSchema(input, formatter))(input, context, options),
+  })
+  useErrorRevalidation(form)
+  return form
+}
+
+/**
+ * Lets the application form's fields edit a plan. `PlanFormInput` extends `ApplicationInput` and
+ * those fields never submit, but `UseFormReturn` is invariant in its values.
+ */
+export function toApplicationForm(form: PlanForm): ApplicationForm {
+  return form as unknown as ApplicationForm
+}
+
+/** Re-renders the caller on every keystroke. */
+export function usePlanQuantity(form: PlanForm): PlanQuantity | null {
+  const formatter = useFormatter()
+  useWatch({ control: form.control })
+  return readPlanQuantity(form.getValues(), formatter)
+}
