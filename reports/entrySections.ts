@@ -16,61 +16,69 @@ import { formatCost } from './costSection'
 import { splitIntoBlocks, type EntryBlock } from './entryBlocks'
 import { html, type Html } from './html'
 
-/** A part-lawn application shows its own rate, and under it what it adds to the lawn's total. */
-function renderNitrogen(application: Application, formatter: Formatter): Html {
-  const { nLbPer1k } = application
+function renderNitrogen({ nLbPer1k }: Application, formatter: Formatter): Html {
   if (nLbPer1k === null) return html`<span class="badge warning">Not counted</span>`
-  if (nLbPer1k === 0) return html`<span class="muted">–</span>`
-  const areaShare = calculateAreaShare(application)
-  return html`${formatter.formatNitrogen(nLbPer1k)}
-  ${areaShare < 1 && html`<p class="muted">adds ${formatter.formatNitrogen(nLbPer1k * areaShare)}</p>`}`
+  return html`${nLbPer1k === 0 ? '–' : formatter.formatNitrogen(nLbPer1k)}`
 }
 
-function renderApplicationCells(application: Application, formatter: Formatter): Html {
-  const { type, amount, unit, areaSqFt, carrierGalPer1k, exceedsCap, cost } = application
-  const details = joinDetails(
+/** A part-lawn application adds less than its own rate to the season, so it states both. */
+function formatApplicationDetails(application: Application, formatter: Formatter): string {
+  const { areaSqFt, carrierGalPer1k, nLbPer1k } = application
+  const addedLbPer1k = (nLbPer1k ?? 0) * calculateAreaShare(application)
+  return joinDetails(
     formatter.formatMeasure(areaSqFt, 'area'),
     carrierGalPer1k !== null && `water ${formatter.formatMeasure(carrierGalPer1k, 'carrier')}`,
+    addedLbPer1k < (nLbPer1k ?? 0) &&
+      `adds ${formatter.formatNitrogen(addedLbPer1k)} ${formatter.measures.nitrogenRate.shortLabel} to the lawn’s total`,
   )
+}
+
+function renderNote(note: string): Html {
+  return html`${note && html`<p class="muted">“${note}”</p>`}`
+}
+
+function renderApplicationRows(application: Application, formatter: Formatter): Html {
+  const { date, type, amount, unit, areaSqFt, exceedsCap, cost, note } = application
+  const ratePer1k = calculateRatePer1k(amount, areaSqFt)
   return html`
-    <td>
-      <strong>${getApplicationName(application)}</strong>
-      ${exceedsCap && html`<span class="badge danger">Over cap</span>`}
-      <p class="muted">
-        <span class="toned ${type}">${ENTRY_TYPE_LABELS[type]}</span> · ${details}
-      </p>
-    </td>
-    <td class="number">${formatter.formatAmount(amount, unit)}</td>
-    <td class="number">
-      ${formatter.formatProductRate(calculateRatePer1k(amount, areaSqFt), unit)}
-    </td>
-    <td class="number">${renderNitrogen(application, formatter)}</td>
-    <td class="number">${formatCost(cost, formatter)}</td>
+    <tr class="application">
+      <td>${formatMonthDay(date)}</td>
+      <td>
+        <strong>${getApplicationName(application)}</strong>
+        ${exceedsCap && html`<span class="badge danger">Over cap</span>`}
+      </td>
+      <td class="number">${formatter.formatAmount(amount, unit)}</td>
+      <td class="number">${formatter.formatProductRate(ratePer1k, unit)}</td>
+      <td class="number">${renderNitrogen(application, formatter)}</td>
+      <td class="number">${formatCost(cost, formatter)}</td>
+    </tr>
+    <tr class="details">
+      <td></td>
+      <td colspan="5" class="muted">
+        <span class="toned ${type}">${ENTRY_TYPE_LABELS[type]}</span> ·
+        ${formatApplicationDetails(application, formatter)} ${renderNote(note)}
+      </td>
+    </tr>
   `
 }
 
-function renderMowCells({ heightIn, clippings }: MowEntry, formatter: Formatter): Html {
+function renderMowRow({ date, heightIn, clippings, note }: MowEntry, formatter: Formatter): Html {
   const details = joinDetails(
     formatter.formatMeasure(heightIn, 'height'),
     CLIPPINGS_LABELS[clippings],
   )
-  return html`<td colspan="5"><span class="toned mow">Mow</span> · ${details}</td>`
-}
-
-function renderEntryRows(entry: HistoryEntry, formatter: Formatter): Html {
   return html`
     <tr>
-      <td>${formatMonthDay(entry.date)}</td>
-      ${isApplication(entry) ? renderApplicationCells(entry, formatter) : renderMowCells(entry, formatter)}
+      <td>${formatMonthDay(date)}</td>
+      <td colspan="5"><span class="toned mow">Mow</span> · ${details} ${renderNote(note)}</td>
     </tr>
-    ${
-      entry.note &&
-      html`<tr class="note">
-        <td></td>
-        <td colspan="5" class="muted">${entry.note}</td>
-      </tr>`
-    }
   `
+}
+
+function renderEntry(entry: HistoryEntry, formatter: Formatter): Html {
+  return isApplication(entry)
+    ? renderApplicationRows(entry, formatter)
+    : renderMowRow(entry, formatter)
 }
 
 function renderBlock({ month, isContinuation, entries }: EntryBlock, formatter: Formatter): Html {
@@ -95,7 +103,7 @@ function renderBlock({ month, isContinuation, entries }: EntryBlock, formatter: 
         </tr>
       </thead>
       <tbody>
-        ${entries.map((entry) => renderEntryRows(entry, formatter))}
+        ${entries.map((entry) => renderEntry(entry, formatter))}
       </tbody>
     </table>
   `

@@ -55,6 +55,7 @@ header p { font-size: 12.5px; color: ${COLORS.onBrandSecondary}; }
 .chart { display: block; width: 100%; margin-top: 4px; }
 .bar { height: 6px; border-radius: 3px; overflow: hidden; background: ${COLORS.surfaceMuted}; }
 .bar div { height: 100%; background: var(--tone); }
+.warning .bar div { background: ${COLORS.warningFill}; }
 
 table { width: 100%; margin-top: 6px; border-collapse: collapse; }
 tr { break-inside: avoid; page-break-inside: avoid; }
@@ -64,9 +65,10 @@ td { border-top: 1px solid ${COLORS.border}; }
 tbody:first-of-type tr:first-child td { border-top: 0; }
 tfoot td { font-weight: 700; border-top-color: ${COLORS.borderStrong}; }
 .number { text-align: right; }
-.bar-cell { width: 22%; vertical-align: middle; }
+.bar-cell { width: 18%; padding-top: 10px; }
 .entries { table-layout: fixed; }
-.entries .note td { padding-top: 0; border-top: 0; }
+.entries .details td { padding-top: 0; border-top: 0; }
+.entries .application td { padding-bottom: 0; }
 .month { margin-top: 14px; }
 .month h3 { font-size: 12.5px; }
 `

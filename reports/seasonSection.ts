@@ -1,5 +1,6 @@
 import type { ToneName } from '@/constants/colors'
 import type { CapStatus, ProductCapUsage } from '@/domain/caps'
+import { formatCapLimit, formatCapNumber, formatCapPercent } from '@/domain/capText'
 import { formatFullDate } from '@/domain/dateFormat'
 import type { IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
@@ -49,27 +50,19 @@ function renderNitrogenFigures(summary: SeasonSummary, formatter: Formatter): Ht
   `
 }
 
-function renderCapRow(
-  { cap, product, usedAmount, status }: ProductCapUsage,
-  formatter: Formatter,
-): Html {
+function renderCapRow(usage: ProductCapUsage, formatter: Formatter): Html {
+  const { cap, product, usedAmount, status } = usage
   const { label, tone } = CAP_STATUSES[status]
-  const isPerArea = cap.basis === 'per1k'
-  const formatAmount = isPerArea ? formatter.formatProductRate : formatter.formatAmount
-  const basisText = isPerArea ? `per ${formatter.measures.productRate.label}` : 'in total'
   const ratio = usedAmount / cap.capAmount
   return html`
     <tr class="${tone}">
       <td>${product.name}</td>
-      <td>
-        ${formatAmount(usedAmount, cap.unit)} of ${formatAmount(cap.capAmount, cap.unit)}
-        <span class="muted">${basisText}</span>
-      </td>
+      <td>${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}</td>
       <td class="bar-cell">
         <div class="bar"><div style="width: ${Math.min(1, ratio) * 100}%"></div></div>
       </td>
       <td class="number">
-        <span class="badge">${formatter.formatPercent(ratio)} · ${label}</span>
+        <span class="badge">${formatCapPercent(usage, formatter)} · ${label}</span>
       </td>
     </tr>
   `

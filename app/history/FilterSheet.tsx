@@ -43,9 +43,12 @@ export function FilterSheet(props: FilterSheetProps): ReactNode {
         isDisabled={matchCount === 0}
         onPress={onClose}
       />
-      {isFiltered && (
-        <Button variant="secondary" label="Clear filters" onPress={() => onChange(EMPTY_FILTER)} />
-      )}
+      <Button
+        variant="secondary"
+        label="Clear filters"
+        isDisabled={!isFiltered}
+        onPress={() => onChange(EMPTY_FILTER)}
+      />
     </Sheet>
   )
 }

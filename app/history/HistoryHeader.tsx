@@ -35,7 +35,7 @@ export function HistoryHeader(props: HistoryHeaderProps): ReactNode {
     <>
       <TabHeader
         title="History"
-        subtitle={joinDetails(name, formatEntryCount(matchCount))}
+        subtitle={joinDetails(formatEntryCount(matchCount), name)}
         actions={
           <>
             <IconButton

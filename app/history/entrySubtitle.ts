@@ -6,13 +6,18 @@ import type { Application } from '@/domain/records'
 
 const MAX_NOTE_PREVIEW_LENGTH = 60
 
+/** Keeps a figure and its unit on one line. */
+function toNonBreaking(text: string): string {
+  return text.replace(/ /g, '\u00a0')
+}
+
 /** A spot treatment shows its area, and a whole-lawn application its cost. */
 function formatApplicationDetails(application: Application, formatter: Formatter): string {
   const { amount, unit, areaSqFt, propertyAreaSqFt, cost } = application
   return joinDetails(
-    formatter.formatAmount(amount, unit),
+    toNonBreaking(formatter.formatAmount(amount, unit)),
     areaSqFt < propertyAreaSqFt
-      ? formatter.formatMeasure(areaSqFt, 'area')
+      ? toNonBreaking(formatter.formatMeasure(areaSqFt, 'area'))
       : cost !== null && formatter.formatMoney(cost),
   )
 }
