@@ -50,7 +50,7 @@ function restoreOriginalAmount(usage: Usage, original?: Application): Usage {
 
 const CAP_FIELDS = ['productId', 'date', 'amount', 'unit', 'areaSqFt'] as const
 
-/** False for an edit that leaves every field as it was that a cap depends on. */
+/** False for an edit that changes none of the fields that a cap depends on. */
 export function isCapUsageChanged(
   application: Pick<Application, (typeof CAP_FIELDS)[number]>,
   original?: Application,

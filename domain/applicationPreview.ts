@@ -1,12 +1,6 @@
 import { getPropertyAreaSqFt, type ApplicationTarget } from './applicationDraft'
 import type { Usage } from './applicationUsage'
-import {
-  calculateCapAmount,
-  calculateCapUsage,
-  getCapStatus,
-  type CapStatus,
-  type CapUsage,
-} from './caps'
+import { calculateCapAmount, calculateCapUsage, getCapStatus, type CapUsage } from './caps'
 import type { Database } from './database'
 import type { DateRange, IsoDate } from './dates'
 import { getGoalProgress, getSeasonGoal, type GoalProgress } from './goals'
@@ -20,7 +14,7 @@ import {
 } from './nitrogen'
 import { findRecord, getOwnedRecords } from './queries'
 import { getCapId } from './recordIds'
-import type { Application, Product, ProductCap } from './records'
+import type { Application, Product } from './records'
 import { getSeasonWindow } from './season'
 
 /** A rate that rounds to the threshold at two decimals is not above it. */
@@ -95,21 +89,20 @@ export function previewNitrogen(
   }
 }
 
-/** Amounts are in the unit and basis of `cap`. */
-export interface CapPreview {
-  cap: ProductCap
-  usedAmount: number
+/** `usedAmount` and `status` include the unsaved application; `applications` does not. */
+export interface CapPreview extends CapUsage {
+  earlierAmount: number
   addedAmount: number
-  status: CapStatus
 }
 
 /** Returns null when the product has no cap. */
 export function previewCap({ capUsage }: SeasonBaseline, usage: Usage | null): CapPreview | null {
   if (!capUsage) return null
-  const { cap, usedAmount } = capUsage
+  const { cap, usedAmount: earlierAmount } = capUsage
   const addedAmount = usage ? calculateCapAmount(cap, usage) : 0
-  const status = getCapStatus({ usedAmount: usedAmount + addedAmount, capAmount: cap.capAmount })
-  return { cap, usedAmount, addedAmount, status }
+  const usedAmount = earlierAmount + addedAmount
+  const status = getCapStatus({ usedAmount, capAmount: cap.capAmount })
+  return { ...capUsage, usedAmount, status, earlierAmount, addedAmount }
 }
 
 /** Returns the stock after the save, in the product's unit. An edit counts by its difference. */

@@ -34,15 +34,23 @@ const REQUIRED_QUANTITY_MESSAGES: Record<QuantityMode, string> = {
   targetN: 'Enter the nitrogen you aimed for.',
 }
 
-/** Explains why valid fields do not add up to a usage that can be saved. */
-function describeUsageError(input: ApplicationInput, nPct: number, formatter: Formatter): string {
-  if (!listAvailableUnits(input, formatter).includes(input.unit))
-    return `${getUnitLabel(input.unit)} needs this product’s density. Choose another unit.`
-  if (readUsage(input, formatter))
-    return `That comes to more than ${formatter.formatAmount(MAX_AMOUNT, input.unit)}.`
-  return nPct === 0
-    ? 'This product has no nitrogen. Enter an amount or a product rate.'
-    : 'A target N needs the density. Add it, or enter an amount.'
+/** The rules across fields. Call it only when every field is valid by itself. */
+function validateUsage(
+  input: ApplicationInput,
+  nPct: number,
+  formatter: Formatter,
+): { usage: Usage } | { message: string } {
+  const { unit } = input
+  if (!listAvailableUnits(input, formatter).includes(unit))
+    return { message: `Using ${getUnitLabel(unit)} needs the density. Choose another unit.` }
+
+  const usage = readUsage(input, formatter)
+  if (!usage && nPct === 0)
+    return { message: 'This product has no nitrogen. Enter an amount or a product rate.' }
+  if (!usage) return { message: 'A target N needs the density. Add it, or enter an amount.' }
+  if (usage.amount > MAX_AMOUNT)
+    return { message: `That comes to more than ${formatter.formatAmount(MAX_AMOUNT, unit)}.` }
+  return { usage }
 }
 
 /** The rules depend on `input`, so that a field that is not on screen never blocks a save. */
@@ -50,7 +58,7 @@ export function createApplicationSchema(
   input: ApplicationInput,
   { formatter, today }: { formatter: Formatter; today: IsoDate },
 ): FieldSchema<ApplicationValues, ApplicationInput> {
-  const { isAdHoc, type, productForm, quantityMode, unit } = input
+  const { isAdHoc, type, productForm, quantityMode } = input
   const carrierSchema = createOptionalDecimalSchema(formatter, {
     measure: formatter.measures.carrier,
   })
@@ -78,14 +86,12 @@ export function createApplicationSchema(
     .pipe(fieldsSchema)
     .transform((fields, context) => {
       const { productName: name, date, carrierGalPer1k, spreaderSetting, note } = fields
-      const usage = readUsage(input, formatter)
-      const hasAvailableUnit = listAvailableUnits(input, formatter).includes(unit)
-      if (!usage || usage.amount > MAX_AMOUNT || !hasAvailableUnit) {
-        const message = describeUsageError(input, fields.analysis.nPct, formatter)
-        context.addIssue({ code: 'custom', path: ['quantity'], message })
+      const result = validateUsage(input, fields.analysis.nPct, formatter)
+      if ('message' in result) {
+        context.addIssue({ code: 'custom', path: ['quantity'], message: result.message })
         return z.NEVER
       }
       const details = { date, carrierGalPer1k, spreaderSetting, note }
-      return { ...details, type, name, form: productForm, quantityMode, usage }
+      return { ...details, type, name, form: productForm, quantityMode, usage: result.usage }
     })
 }

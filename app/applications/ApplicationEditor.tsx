@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react'
 
-import { AreaField } from '@/components/form/AreaField'
-import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { SegmentedField } from '@/components/form/SegmentedField'
 import { Card } from '@/components/ui/Card'
-import { Grid } from '@/components/ui/Grid'
 import type { ApplicationTarget } from '@/domain/applicationDraft'
 import type { ApplicationInput } from '@/domain/applicationInput'
 import { KIND_LABELS } from '@/domain/labels'
 import { APPLICATION_TYPES } from '@/domain/records'
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 
+import { DateAreaFields } from './DateAreaFields'
 import { DetailFields } from './DetailFields'
 import { PinnedPreview } from './PinnedPreview'
 import { PreviewSection } from './PreviewSection'
@@ -59,10 +57,7 @@ export function ApplicationEditor({ target, initialInput }: ApplicationEditorPro
       />
       <Card>
         <ProductFields {...partProps} />
-        <Grid>
-          <DateField control={form.control} name="date" />
-          <AreaField control={form.control} name="area" label="Area treated" />
-        </Grid>
+        <DateAreaFields form={form} />
         <QuantityFields form={form} />
         <QuantitySummary {...partProps} />
       </Card>

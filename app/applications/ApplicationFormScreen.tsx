@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactNode } from 'react'
 
@@ -36,6 +37,7 @@ function NewApplicationForm({
 
 /** The application can belong to a property other than the selected one. */
 function EditApplicationForm({ applicationId }: { applicationId: string }): ReactNode {
+  const navigation = useNavigation()
   const store = useAppStore()
   const formatter = useFormatter()
   const [editorProps] = useState(() => {
@@ -55,6 +57,7 @@ function EditApplicationForm({ applicationId }: { applicationId: string }): Reac
         tone="other"
         title="This entry was deleted"
         message="It, or its lawn, was removed on this or another device."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
       />
     </Screen>
   )

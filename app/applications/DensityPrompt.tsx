@@ -21,8 +21,8 @@ export function DensityPrompt({ form: { control } }: FormPartProps): ReactNode {
       <AlertRow
         tone="warning"
         icon={Droplet}
-        title="Add the density to count its nitrogen"
-        message="It’s on the label or safety data sheet. Earlier feedings are filled in too."
+        title="Add this product’s density"
+        message="Its nitrogen can’t be counted without it. Look on the label or safety data sheet."
       />
       <DecimalField
         control={control}

@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/Text'
 import { BRAND_COLORS } from '@/constants/colors'
 import { RADIUS, SPACING } from '@/constants/theme'
 import { previewCap, previewNitrogen } from '@/domain/applicationPreview'
+import { formatCapBalance } from '@/domain/capText'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { SeasonChange } from './NitrogenPreviewCard'
-import { describeCapRemainder, formatNitrogenRate, formatUsageRate } from './previewText'
+import { formatNitrogenRate, formatUsageRate } from './previewText'
 import type { FormPartProps } from './useApplicationForm'
 import { useIsNitrogenSource, useSeasonBaseline, useUsage } from './useLiveValues'
 
@@ -38,7 +39,7 @@ function CompactPreview(props: FormPartProps): ReactNode {
       )}
       {capPreview && (
         <Text variant="captionStrong" color="highlight">
-          {`Cap: ${describeCapRemainder(capPreview, formatter)}`}
+          {`Cap: ${formatCapBalance(capPreview, formatter)}`}
         </Text>
       )}
     </Row>

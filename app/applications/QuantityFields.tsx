@@ -71,7 +71,6 @@ export function QuantityFields({ form }: Pick<FormPartProps, 'form'>): ReactNode
         name="quantity"
         label={fieldLabels[quantityMode]}
         measure={getQuantityMeasure(quantityMode, formatter)}
-        placeholder="0"
         isLarge
         suffix={
           quantityMode === 'targetN' ? nitrogenRate.shortLabel : <QuantityUnitButton form={form} />

@@ -1,11 +1,10 @@
 import type { CapPreview, SeasonBaseline } from '@/domain/applicationPreview'
 import type { Usage } from '@/domain/applicationUsage'
 import { calculateRatePer1k } from '@/domain/calculator'
+import { formatCapLimit, formatCapNumber } from '@/domain/capText'
 import { isInRange, type IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
-import type { ProductCap } from '@/domain/records'
 import { getSeasonLabel } from '@/domain/season'
-import { getUnitLabel } from '@/domain/units'
 
 /** Stands for a figure that the form does not determine yet. */
 const UNKNOWN_FIGURE = '–'
@@ -26,23 +25,7 @@ export function describeSeason({ season }: SeasonBaseline, today: IsoDate): stri
   return isInRange(today, season) ? 'this season' : `in the ${getSeasonLabel(season)} season`
 }
 
-/** Formats an amount in the basis of `cap`, without its unit. */
-export function formatCapFigure(amount: number, cap: ProductCap, formatter: Formatter): string {
-  const scale = cap.basis === 'per1k' ? formatter.measures.productRate.scale : 1
-  return formatter.formatNumber(amount * scale)
-}
-
-/** "2.3 of 2 fl oz per 1,000 sq ft" */
-export function describeCapTotal(preview: CapPreview, formatter: Formatter): string {
-  const { cap, usedAmount, addedAmount } = preview
-  const total = formatCapFigure(usedAmount + addedAmount, cap, formatter)
-  const basis = cap.basis === 'per1k' ? ` per ${formatter.measures.productRate.label}` : ''
-  return `${total} of ${formatCapFigure(cap.capAmount, cap, formatter)} ${getUnitLabel(cap.unit)}${basis}`
-}
-
-/** "0.3 fl oz over", "0.2 fl oz left" */
-export function describeCapRemainder(preview: CapPreview, formatter: Formatter): string {
-  const { cap, usedAmount, addedAmount, status } = preview
-  const difference = Math.abs(cap.capAmount - usedAmount - addedAmount)
-  return `${formatCapFigure(difference, cap, formatter)} ${getUnitLabel(cap.unit)} ${status === 'exceeded' ? 'over' : 'left'}`
+/** "2.3 of 2 fl oz per 1,000" */
+export function describeCapTotal({ cap, usedAmount }: CapPreview, formatter: Formatter): string {
+  return `${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}`
 }

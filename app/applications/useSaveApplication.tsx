@@ -29,7 +29,7 @@ export function useSaveApplication({
     if (capPreview?.status === 'exceeded' && isCapUsageChanged(application, target.original)) {
       store.services.haptics.notifyWarning()
       const choice = await requestConfirmation({
-        title: 'This goes over your cap',
+        title: 'Over your cap',
         message: `${values.name} would reach ${describeCapTotal(capPreview, formatter)} ${describeSeason(baseline, today)}. The entry will be flagged in History.`,
         detail: <CapBar preview={capPreview} />,
         confirmLabel: 'Log it anyway',
