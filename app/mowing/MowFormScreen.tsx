@@ -1,8 +1,78 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
-import { StackHeader } from '@/components/ui/Headers'
-import { Screen } from '@/components/ui/Screen'
+import { DateField } from '@/components/form/DateField'
+import { FormScreen } from '@/components/form/FormScreen'
+import { SegmentedField } from '@/components/form/SegmentedField'
+import { NoteField } from '@/components/form/TextField'
+import type { SaveResult } from '@/components/form/useFormSave'
+import { Card } from '@/components/ui/Card'
+import { Text } from '@/components/ui/Text'
+import { CLIPPINGS_LABELS } from '@/domain/labels'
+import { getOwnedRecords } from '@/domain/queries'
+import { CLIPPINGS, type MowEntry } from '@/domain/records'
+import { findLatest } from '@/domain/sorting'
+import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
+import { useInitialRecord } from '@/hooks/useInitialRecord'
+import { useSelectedProperty } from '@/hooks/useSelectedProperty'
+import type { AppState } from '@/store/appStore'
+import { saveRecords } from '@/store/writeRecords'
 
-export function MowFormScreen(): ReactNode {
-  return <Screen header={<StackHeader title="MowForm" />}>{null}</Screen>
+import { HeightCard } from './HeightCard'
+import { useMowForm, type MowValues } from './useMowForm'
+import type { ScreenProps } from '../navigation/routes'
+
+const CLIPPINGS_OPTIONS = CLIPPINGS.map((value) => ({ value, label: CLIPPINGS_LABELS[value] }))
+
+function findLastMow({ database, today }: AppState, propertyId: string): MowEntry | undefined {
+  return findLatest(
+    getOwnedRecords(database, 'mow', propertyId).filter(({ date }) => date <= today),
+  )
+}
+
+export function MowFormScreen({ route }: ScreenProps<'MowForm'>): ReactNode {
+  const store = useAppStore()
+  const property = useSelectedProperty()
+  const deleteWithUndo = useDeleteWithUndo()
+  const newId = useNewRecordId()
+  const mow = useInitialRecord('mow', route.params?.mowId)
+  const [previousMow] = useState(() =>
+    mow ? undefined : findLastMow(store.getState(), property.id),
+  )
+  const form = useMowForm(mow, previousMow)
+
+  async function saveMow(values: MowValues): Promise<SaveResult> {
+    await saveRecords(store, [
+      { recordType: 'mow', id: newId, propertyId: property.id, ...mow, ...values },
+    ])
+    return { message: 'Mow saved' }
+  }
+
+  return (
+    <FormScreen
+      title={mow ? 'Edit mow' : 'Log mow'}
+      subtitle={property.name}
+      form={form}
+      saveLabel="Save mow"
+      onSave={saveMow}
+      deleteAction={
+        mow && { label: 'Delete mow', onDelete: () => deleteWithUndo(mow, 'Mow deleted') }
+      }
+    >
+      <HeightCard control={form.control} previousMow={previousMow} />
+      <Card>
+        <Text aria-hidden variant="rowTitle">
+          Clippings
+        </Text>
+        <SegmentedField
+          control={form.control}
+          name="clippings"
+          accessibilityLabel="Clippings"
+          options={CLIPPINGS_OPTIONS}
+        />
+        <DateField control={form.control} name="date" />
+        <NoteField control={form.control} name="note" />
+      </Card>
+    </FormScreen>
+  )
 }

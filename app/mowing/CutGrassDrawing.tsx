@@ -1,0 +1,98 @@
+import { useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated'
+import Svg, { Line, Path } from 'react-native-svg'
+
+import { createGrassPath } from '@/components/grassBlades'
+import { BRAND_COLORS } from '@/constants/colors'
+import { RADIUS } from '@/constants/theme'
+import { MAX_HEIGHT_IN } from '@/domain/limits'
+import { useTheme } from '@/hooks/useTheme'
+
+// In points. The grass is drawn once for `MAX_HEIGHT_IN` and scaled down to a lower cut.
+const DRAWING_HEIGHT = 136
+const MAX_CUT_HEIGHT = 96
+const MIN_CUT_HEIGHT = 12
+const CUT_LINE_WIDTH = 2
+
+const CLIPPINGS_OPACITY = 0.16
+const ANIMATION_CONFIG = { duration: 220 }
+
+const GRASS_LAYERS = [
+  { color: BRAND_COLORS.grass[0], minHeight: 104, maxHeight: 136, spacing: 7, seed: 5 },
+  { color: BRAND_COLORS.grass[1], minHeight: 96, maxHeight: 128, spacing: 7, seed: 23 },
+  { color: BRAND_COLORS.grass[2], minHeight: 56, maxHeight: 104, spacing: 6, seed: 61 },
+]
+
+/** Draws the lowest `height` points of the grass. */
+function Grass({ width, height }: { width: number; height: number }): ReactNode {
+  const layers = useMemo(
+    () =>
+      GRASS_LAYERS.map((layer) => ({
+        color: layer.color,
+        path: createGrassPath({ ...layer, width, baselineY: height }),
+      })),
+    [width, height],
+  )
+  return (
+    <Svg width={width} height={height}>
+      {layers.map(({ color, path }) => (
+        <Path key={color} d={path} fill={color} />
+      ))}
+    </Svg>
+  )
+}
+
+/** Grass cut at `heightIn`, with the removed tips faded above a dashed line. */
+export function CutGrassDrawing({ heightIn }: { heightIn: number }): ReactNode {
+  const { tones } = useTheme()
+  const [width, setWidth] = useState(0)
+
+  const targetHeight =
+    MIN_CUT_HEIGHT + (heightIn / MAX_HEIGHT_IN) * (MAX_CUT_HEIGHT - MIN_CUT_HEIGHT)
+  const cutHeight = useDerivedValue(() => withTiming(targetHeight, ANIMATION_CONFIG))
+  const grassStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleY: cutHeight.get() / MAX_CUT_HEIGHT }],
+  }))
+  const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -cutHeight.get() }] }))
+
+  return (
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.frame}
+    >
+      <Animated.View style={[styles.layer, grassStyle]}>
+        <View style={styles.clippings}>
+          <Grass width={width} height={DRAWING_HEIGHT} />
+        </View>
+        <View style={styles.layer}>
+          <Grass width={width} height={MAX_CUT_HEIGHT} />
+        </View>
+      </Animated.View>
+      <Animated.View style={[styles.layer, lineStyle]}>
+        <Svg width={width} height={CUT_LINE_WIDTH}>
+          <Line
+            x2={width}
+            y1={CUT_LINE_WIDTH / 2}
+            y2={CUT_LINE_WIDTH / 2}
+            stroke={tones.mow.color}
+            strokeWidth={CUT_LINE_WIDTH}
+            strokeDasharray="7 5"
+          />
+        </Svg>
+      </Animated.View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    height: DRAWING_HEIGHT,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADIUS.tile,
+    borderBottomRightRadius: RADIUS.tile,
+  },
+  layer: { position: 'absolute', left: 0, bottom: 0, transformOrigin: 'bottom' },
+  clippings: { opacity: CLIPPINGS_OPACITY },
+})
