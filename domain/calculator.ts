@@ -1,3 +1,4 @@
+import { FLOAT_TOLERANCE } from './limits'
 import type { QuantityMode } from './records'
 import { convertAmount, type Unit } from './units'
 
@@ -56,4 +57,53 @@ export function calculateProductAmount(input: QuantityInput): number | null {
   if (nPct === 0) return null
   const amountLb = calculateGranularAmount({ targetNLbPer1k: quantity, nPct, areaSqFt })
   return convertAmount({ amount: amountLb, fromUnit: 'lb', toUnit: unit, densityLbPerGal })
+}
+
+export interface TankLoad {
+  waterGal: number
+  areaSqFt: number
+  /** In the unit of the product rate. */
+  productAmount: number
+}
+
+export interface TankLoads {
+  fullTankCount: number
+  fullTank: TankLoad
+  /** Null when the full tanks cover the area exactly. */
+  partialTank: TankLoad | null
+}
+
+/** Divides a liquid mix into full tanks and one last partial tank. */
+export function calculateTankLoads(input: LiquidInput & { tankSizeGal: number }): TankLoads {
+  const { ratePer1k, carrierGalPer1k, tankSizeGal } = input
+  function createLoad(waterGal: number): TankLoad {
+    const areaSqFt = calculateCoverage(waterGal, carrierGalPer1k)
+    return { waterGal, areaSqFt, productAmount: calculateTotalForArea(ratePer1k, areaSqFt) }
+  }
+
+  const tankCount = calculateLiquidMix(input).waterGal / tankSizeGal
+  const fullTankCount = Math.floor(tankCount + FLOAT_TOLERANCE)
+  const partialShare = tankCount - fullTankCount
+  return {
+    fullTankCount,
+    fullTank: createLoad(tankSizeGal),
+    partialTank: partialShare > FLOAT_TOLERANCE ? createLoad(partialShare * tankSizeGal) : null,
+  }
+}
+
+interface PurchaseInput {
+  amount: number
+  onHand: number
+  packageSize: number
+}
+
+/** Returns the whole packages that cover what the stock does not. All inputs share one unit. */
+export function countPackagesToBuy({ amount, onHand, packageSize }: PurchaseInput): number {
+  const shortfall = amount - Math.max(0, onHand)
+  return Math.max(0, Math.ceil(shortfall / packageSize - FLOAT_TOLERANCE))
+}
+
+/** Returns the square feet that `amount` covers at `ratePer1k`, which has the same unit. */
+export function calculateCoverage(amount: number, ratePer1k: number): number {
+  return (amount / ratePer1k) * 1000
 }

@@ -1,0 +1,31 @@
+import { getGoalProgress, type GoalProgress } from '@/domain/goals'
+import type { SeasonSummary } from '@/domain/seasonSummary'
+import { useSeasonSummary } from '@/hooks/useSeasonSummary'
+import { useCurrentSeason } from '@/hooks/useSelectedProperty'
+import { isPlanInBatch } from '@/store/seasonPlannerActions'
+
+export interface PlannerBaseline extends SeasonSummary {
+  plannedLbPer1k: number
+  /** Progress of the applied and planned nitrogen together. */
+  projectedProgress: GoalProgress
+}
+
+/** Leaves out the plans of `batchId`, so a partly written save does not change the proposal. */
+export function usePlannerBaseline(batchId: string): PlannerBaseline {
+  const summary = useSeasonSummary(useCurrentSeason())
+  const plannedContributions = summary.plannedContributions.filter(
+    ({ plan }) => !isPlanInBatch(plan.id, batchId),
+  )
+  const plannedLbPer1k = plannedContributions.reduce(
+    (sum, { addedLbPer1k }) => sum + addedLbPer1k,
+    0,
+  )
+  const projectedLbPer1k = summary.totalLbPer1k + plannedLbPer1k
+  return {
+    ...summary,
+    plannedContributions,
+    plannedLbPer1k,
+    projectedLbPer1k,
+    projectedProgress: getGoalProgress(projectedLbPer1k, summary.goalLbPer1k),
+  }
+}

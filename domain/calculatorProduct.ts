@@ -1,0 +1,49 @@
+import { calculateRatePer1k } from './calculator'
+import type { CalculatorInput } from './calculatorInput'
+import type { Database } from './database'
+import { isBlank } from './fieldSchemas'
+import type { UnitSystem } from './measures'
+import { getDefaultUnit } from './products'
+import { getProductApplications } from './queries'
+import type { Product, ProductForm } from './records'
+import { findLatest } from './sorting'
+import { getDimension, type Unit } from './units'
+
+const SPRAYED_WEIGHT_UNITS: Record<UnitSystem, Unit> = { us: 'oz', metric: 'g' }
+
+/** A dry product that is mixed with water belongs to both modes. */
+export function isProductInMode(product: Product, mode: ProductForm): boolean {
+  return product.form === mode || (mode === 'liquid' && product.isMixedWithWater)
+}
+
+/** Returns the unit in which labels usually state a rate of the product's dimension. */
+function getRateUnit(product: Product, mode: ProductForm, unitSystem: UnitSystem): Unit {
+  const isSprayedWeight = mode === 'liquid' && getDimension(product.unit) === 'weight'
+  return isSprayedWeight ? SPRAYED_WEIGHT_UNITS[unitSystem] : getDefaultUnit(mode, unitSystem)
+}
+
+/**
+ * Returns the quantity fields after `product` is chosen. A typed rate stays, unless its unit has
+ * the wrong dimension. Any other rate becomes that of the product's latest application.
+ */
+export function getProductQuantityInput(
+  database: Database,
+  product: Product,
+  input: CalculatorInput,
+  unitSystem: UnitSystem,
+): Pick<CalculatorInput, 'quantityMode' | 'rate' | 'unit'> {
+  const quantityMode = product.nPct === 0 ? 'productRate' : input.quantityMode
+  const hasProductDimension = (unit: Unit): boolean =>
+    getDimension(unit) === getDimension(product.unit)
+
+  const isRateTyped = typeof input.rate === 'string' && !isBlank(input.rate)
+  if (isRateTyped && hasProductDimension(input.unit))
+    return { quantityMode, rate: input.rate, unit: input.unit }
+
+  const latest = findLatest(getProductApplications(database, product.id))
+  if (latest && hasProductDimension(latest.unit)) {
+    const rate = calculateRatePer1k(latest.amount, latest.areaSqFt)
+    return { quantityMode, rate, unit: latest.unit }
+  }
+  return { quantityMode, rate: '', unit: getRateUnit(product, input.mode, unitSystem) }
+}

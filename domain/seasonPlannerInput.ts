@@ -1,0 +1,77 @@
+import { z } from 'zod/v3'
+
+import type { Database } from './database'
+import { formatDate } from './dateFormat'
+import type { DateRange, IsoDate } from './dates'
+import type { FieldSchema } from './fieldSchemas'
+import { findRecord } from './queries'
+import type { Product } from './records'
+import { isNitrogenFertilizer } from './remainingNitrogen'
+import {
+  countFeedings,
+  getEarliestLastDate,
+  MIN_INTERVAL_DAYS,
+  proposeFeedings,
+  type FeedingDates,
+  type FeedingProposal,
+} from './seasonPlanner'
+
+export interface PlannerInput extends FeedingDates {
+  productId: string | null
+}
+
+export interface PlannerValues extends FeedingProposal {
+  product: Product
+}
+
+export interface PlannerTarget {
+  /** The goal less what is applied and planned. */
+  remainingLbPer1k: number
+  /** From today to the last day of the season. */
+  range: DateRange
+}
+
+function getRangeMessage(date: IsoDate, { startDate, endDate }: DateRange): string | null {
+  if (date < startDate) return 'Choose today or a later date.'
+  return date > endDate ? `This season ends on ${formatDate(endDate, startDate)}.` : null
+}
+
+function getIntervalMessage(
+  { firstDate, lastDate }: FeedingDates,
+  feedingCount: number,
+  range: DateRange,
+): string | null {
+  const earliestLastDate = getEarliestLastDate(firstDate, feedingCount)
+  if (lastDate >= earliestLastDate) return null
+  const advice =
+    earliestLastDate > range.endDate
+      ? 'Start earlier.'
+      : `Choose ${formatDate(earliestLastDate, range.startDate)} or later.`
+  return `${feedingCount} feedings need at least ${MIN_INTERVAL_DAYS} days between them. ${advice}`
+}
+
+export function createPlannerSchema(
+  database: Database,
+  { remainingLbPer1k, range }: PlannerTarget,
+): FieldSchema<PlannerValues, PlannerInput> {
+  const feedingCount = countFeedings(remainingLbPer1k)
+  return z.custom<PlannerInput>().transform((input, context) => {
+    const product = findRecord(database, 'product', input.productId)
+    const hasFertilizer = product !== undefined && isNitrogenFertilizer(product)
+    const messages = {
+      productId: hasFertilizer ? null : 'Choose a fertilizer that has nitrogen.',
+      firstDate: getRangeMessage(input.firstDate, range),
+      // A single feeding has no last date.
+      lastDate:
+        feedingCount === 1
+          ? null
+          : (getRangeMessage(input.lastDate, range) ??
+            getIntervalMessage(input, feedingCount, range)),
+    }
+
+    for (const [name, message] of Object.entries(messages)) {
+      if (message) context.addIssue({ code: 'custom', path: [name], message })
+    }
+    return hasFertilizer ? { product, ...proposeFeedings(remainingLbPer1k, input) } : z.NEVER
+  })
+}
