@@ -51,7 +51,7 @@ const LABEL_GAP = 12
 const VALUE_TICK_COUNT = 4
 const MIN_MONTH_LABEL_SPACING = 36
 /** The top of the value axis when there is nothing to plot. */
-const DEFAULT_MAX_LB_PER_1K = 1
+const DEFAULT_MAX_LB_PER_1K = 4
 
 const linePath = line<Point>(
   ({ x }) => x,

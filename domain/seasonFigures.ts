@@ -12,6 +12,8 @@ export interface SeasonFigure {
 }
 
 export interface SeasonFigures {
+  /** Applications of a fertilizer, or of any other product with N, P or K. */
+  applicationCount: number
   phosphateLbPer1k: SeasonFigure
   potashLbPer1k: SeasonFigure
   /** 0 to 1, of the nitrogen whose slow-release share is known. */
@@ -73,6 +75,7 @@ export function calculateSeasonFigures(
   if (fertilizers.length === 0) return null
 
   return {
+    applicationCount: fertilizers.length,
     phosphateLbPer1k: sumKnownValues(
       fertilizers.map((application) => calculateAddedNutrient(application, application.pPct)),
     ),

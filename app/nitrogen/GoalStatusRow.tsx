@@ -30,7 +30,7 @@ export function GoalStatusRow({ summary }: { summary: SeasonSummary }): ReactNod
       <AlertRow
         tone="fertilizer"
         title="No goal yet"
-        message="Set one to see what is left to apply"
+        message="See what is left to apply"
         action={{ label: 'Set a goal', onPress: () => navigation.navigate('GoalForm') }}
       />
     )

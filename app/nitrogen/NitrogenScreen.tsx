@@ -57,7 +57,7 @@ export function NitrogenScreen({ navigation, route }: ScreenProps<'Nitrogen'>): 
         </ChipRow>
       )}
       <SeasonChartCard summary={summary} />
-      {hasUncounted && <UncountedSection summary={summary} />}
+      <UncountedSection summary={summary} />
       <SeasonFiguresCard summary={summary} />
       <GoalStatusRow summary={summary} />
       <ProjectionRow summary={summary} />

@@ -15,7 +15,7 @@ function describeProjection(
   formatter: Formatter,
 ): { title: string; tone: ToneName } {
   if (goalLbPer1k === null || progress.status !== 'under') {
-    return { title: 'Still planned', tone: 'fertilizer' }
+    return { title: 'Still planned', tone: 'other' }
   }
   if (isProjectionOnTrack(projectedLbPer1k, goalLbPer1k)) {
     return { title: 'On track for your goal', tone: 'fertilizer' }

@@ -17,26 +17,31 @@ export function UncountedSection({ summary }: { summary: SeasonSummary }): React
 
   return (
     <>
-      <AlertRow
-        tone="warning"
-        title={describeUncounted(uncountedApplications.length)}
-        message="A liquid needs its density"
-        action={{ label: 'Add density', onPress: () => setIsSheetOpen(true) }}
-      />
-      <RowGroup>
-        {[...uncountedApplications].reverse().map((application) => (
-          <ApplicationRow
-            key={application.id}
-            application={application}
-            value={undefined}
-            valueCaption={undefined}
-            hasChevron
-            onPress={() =>
-              navigation.navigate('ApplicationForm', { applicationId: application.id })
-            }
+      {uncountedApplications.length > 0 && (
+        <>
+          <AlertRow
+            tone="warning"
+            title={describeUncounted(uncountedApplications.length)}
+            message="A liquid needs its density"
+            action={{ label: 'Add density', onPress: () => setIsSheetOpen(true) }}
           />
-        ))}
-      </RowGroup>
+          <RowGroup>
+            {[...uncountedApplications].reverse().map((application) => (
+              <ApplicationRow
+                key={application.id}
+                application={application}
+                value={undefined}
+                valueCaption={undefined}
+                hasChevron
+                onPress={() =>
+                  navigation.navigate('ApplicationForm', { applicationId: application.id })
+                }
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {/* Outlives the list, which a partly failed save can already have emptied. */}
       {isSheetOpen && <DensitySheet summary={summary} onClose={() => setIsSheetOpen(false)} />}
     </>
   )

@@ -34,6 +34,7 @@ function describeFigure({ value, omittedCount }: SeasonFigure, format: FigureFor
 
 export function describeFigures(figures: SeasonFigures, formatter: Formatter): FigureText[] {
   const { mass } = formatter.measures
+  const pricedCount = figures.applicationCount - figures.fertilizerCost.omittedCount
   const nutrientFormat = {
     unitLabel: formatter.unitSystem === 'us' ? 'lb / 1,000' : 'g / m²',
     requiredInput: 'a density',
@@ -54,17 +55,17 @@ export function describeFigures(figures: SeasonFigures, formatter: Formatter): F
       requiredInput: 'a density',
       formatValue: (nitrogenLb) => formatter.formatDecimal(nitrogenLb * mass.scale, 2),
     }),
-    describeFigure(figures.fertilizerCost, {
-      label: 'Fertilizer cost',
-      unitLabel: 'for the season',
-      requiredInput: 'a price',
-      formatValue: formatter.formatMoney,
-    }),
     describeFigure(figures.costPerLbN, {
       label: 'Cost of N',
       unitLabel: `per ${mass.label} N`,
       requiredInput: 'a price',
       formatValue: (costPerLb) => formatter.formatMoney(costPerLb / mass.scale),
+    }),
+    describeFigure(figures.fertilizerCost, {
+      label: 'Fertilizer cost',
+      unitLabel: `for ${formatCount(pricedCount, 'feeding')}`,
+      requiredInput: 'a price',
+      formatValue: formatter.formatMoney,
     }),
   ]
 }
