@@ -14,6 +14,9 @@ const ESM_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Metro resolves this to its source too. The worklets plugin misses the CommonJS build's gestures.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
