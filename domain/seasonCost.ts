@@ -1,4 +1,5 @@
 import { isInRange, type DateRange } from './dates'
+import type { Formatter } from './formatter'
 import { APPLICATION_TYPES, type Application, type ApplicationType } from './records'
 
 export interface CostTotal {
@@ -38,4 +39,8 @@ export function calculateSeasonCost(
     ...sumCosts(seasonApplications.filter((application) => application.type === type)),
   })).filter(({ applicationCount }) => applicationCount > 0)
   return { ...sumCosts(seasonApplications), typeTotals }
+}
+
+export function formatKnownCost(cost: number | null, formatter: Formatter): string {
+  return cost === null ? 'Unknown' : formatter.formatMoney(cost)
 }

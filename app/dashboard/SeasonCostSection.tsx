@@ -9,18 +9,18 @@ import { RowGroup } from '@/components/ui/RowGroup'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { Text } from '@/components/ui/Text'
 import { SPACING } from '@/constants/theme'
-import type { Formatter } from '@/domain/formatter'
 import { formatCount, joinDetails, KIND_LABELS } from '@/domain/labels'
 import { getOwnedRecords } from '@/domain/queries'
-import { calculateSeasonCost, type CostTotal, type SeasonCost } from '@/domain/seasonCost'
+import {
+  calculateSeasonCost,
+  formatKnownCost,
+  type CostTotal,
+  type SeasonCost,
+} from '@/domain/seasonCost'
 import { useAppState } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useCurrentSeason, useSelectedProperty } from '@/hooks/useSelectedProperty'
 import { useTheme } from '@/hooks/useTheme'
-
-function formatCost({ knownCost }: CostTotal, formatter: Formatter): string {
-  return knownCost === null ? 'Unknown' : formatter.formatMoney(knownCost)
-}
 
 function describeTotal({ knownCost, unknownCostCount }: CostTotal): string {
   if (knownCost === null) return 'No application has a price yet'
@@ -34,7 +34,7 @@ function CostTotalRow({ seasonCost }: { seasonCost: SeasonCost }): ReactNode {
   return (
     <Column accessible gap="sm" style={styles.total}>
       <Row align="baseline" gap="sm" isWrapping>
-        <Text variant="figure">{formatCost(seasonCost, formatter)}</Text>
+        <Text variant="figure">{formatKnownCost(knownCost, formatter)}</Text>
         <Text variant="caption" color="textSecondary">
           {describeTotal(seasonCost)}
         </Text>
@@ -81,7 +81,7 @@ export function SeasonCostSection(): ReactNode {
                 `${total.unknownCostCount} of unknown cost`,
             )}
             leading={<CategoryTile category={total.type} />}
-            value={formatCost(total, formatter)}
+            value={formatKnownCost(total.knownCost, formatter)}
           />
         ))}
       </RowGroup>

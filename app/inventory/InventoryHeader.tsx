@@ -25,11 +25,11 @@ export function InventoryHeader(props: InventoryHeaderProps): ReactNode {
         subtitle="Shared by all your lawns"
         actions={
           <>
-            {isSearchable && (
+            {isSearchable && !isSearchOpen && (
               <IconButton
-                icon={isSearchOpen ? X : Search}
-                accessibilityLabel={isSearchOpen ? 'Close search' : 'Search'}
-                onPress={() => onChangeQuery(isSearchOpen ? null : '')}
+                icon={Search}
+                accessibilityLabel="Search"
+                onPress={() => onChangeQuery('')}
               />
             )}
             <IconButton icon={Plus} accessibilityLabel="Add product" onPress={onAddProduct} />
@@ -46,6 +46,14 @@ export function InventoryHeader(props: InventoryHeaderProps): ReactNode {
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
+          suffix={
+            <IconButton
+              icon={X}
+              variant="plain"
+              accessibilityLabel="Close search"
+              onPress={() => onChangeQuery(null)}
+            />
+          }
         />
       )}
     </>

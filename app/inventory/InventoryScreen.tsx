@@ -60,7 +60,7 @@ export function InventoryScreen(): ReactNode {
     <EmptyState
       icon={Package}
       title="No products yet"
-      message="Add the bags and jugs in your shed. Sward tracks what’s left and what each application costs."
+      message="Add the bags and jugs in your shed to track what’s left and what it costs."
       action={{ label: 'Add your first product', onPress: openProductForm }}
     />
   )

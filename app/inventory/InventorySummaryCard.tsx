@@ -1,10 +1,12 @@
 import { useMemo, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { Column, Row } from '@/components/ui/Layout'
 import { SummaryCard } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { getInventorySummary, type InventorySummary } from '@/domain/inventorySummary'
 import { formatCount } from '@/domain/labels'
+import { formatKnownCost } from '@/domain/seasonCost'
 import { useDatabase, useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -28,11 +30,11 @@ export function InventorySummaryCard(): ReactNode {
     <SummaryCard title="Stock value">
       <Row justify="space-between" isWrapping>
         <Text variant="figureMedium" color="onBrand">
-          {stockValue === null ? 'Unknown' : formatter.formatMoney(stockValue)}
+          {formatKnownCost(stockValue, formatter)}
         </Text>
-        <Column accessible gap="none">
+        <Column accessible gap="none" align="flex-end" style={styles.usedCost}>
           <Text variant="figure" color="onBrand">
-            {usedCost.knownCost === null ? 'Unknown' : formatter.formatMoney(usedCost.knownCost)}
+            {formatKnownCost(usedCost.knownCost, formatter)}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
             used this season
@@ -47,3 +49,5 @@ export function InventorySummaryCard(): ReactNode {
     </SummaryCard>
   )
 }
+
+const styles = StyleSheet.create({ usedCost: { flexGrow: 1 } })

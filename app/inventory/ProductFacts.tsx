@@ -1,61 +1,72 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
-import { ListRow } from '@/components/ui/ListRow'
-import { RowGroup } from '@/components/ui/RowGroup'
+import { Card } from '@/components/ui/Card'
+import { Column } from '@/components/ui/Layout'
+import { Text } from '@/components/ui/Text'
+import { SPACING } from '@/constants/theme'
 import type { Formatter } from '@/domain/formatter'
 import { getProductStock } from '@/domain/inventory'
-import { joinDetails } from '@/domain/labels'
 import { calculateCostPerLbN } from '@/domain/productUsage'
 import type { Product } from '@/domain/records'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
 interface Fact {
-  title: string
-  /** Null omits the row. */
-  value: string | null
+  value: string
+  caption: string
 }
 
+/** Returns only the facts that are known. */
 function listFacts(product: Product, costPerUnit: number | null, formatter: Formatter): Fact[] {
   const { nPct, pPct, kPct, slowReleasePct, densityLbPerGal, packageSize, packageCost } = product
-  const { mass } = formatter.measures
+  const { formatNumber, formatMoney, measures } = formatter
   const costPerLbN = calculateCostPerLbN(product, costPerUnit)
   return [
-    {
-      title: 'N-P-K',
-      value:
-        nPct + pPct + kPct === 0 ? null : [nPct, pPct, kPct].map(formatter.formatNumber).join('-'),
+    nPct + pPct + kPct > 0 && {
+      value: [nPct, pPct, kPct].map(formatNumber).join('-'),
+      caption: 'N-P-K',
     },
-    {
-      title: 'Slow release',
-      value: slowReleasePct === null ? null : `${formatter.formatNumber(slowReleasePct)}% of the N`,
+    costPerLbN !== null && {
+      value: formatMoney(costPerLbN / measures.mass.scale),
+      caption: `per ${measures.mass.label} of N`,
     },
-    {
-      title: `Cost per ${mass.label} of N`,
-      value: costPerLbN === null ? null : formatter.formatMoney(costPerLbN / mass.scale),
+    slowReleasePct !== null && {
+      value: `${formatNumber(slowReleasePct)}%`,
+      caption: 'slow-release N',
     },
-    {
-      title: 'Density',
-      value: densityLbPerGal === null ? null : formatter.formatMeasure(densityLbPerGal, 'density'),
+    densityLbPerGal !== null && {
+      value: formatter.formatMeasure(densityLbPerGal, 'density'),
+      caption: 'density',
     },
-    {
-      title: 'Package',
-      value:
-        packageSize === null
-          ? null
-          : joinDetails(
-              formatter.formatAmount(packageSize, product.unit),
-              packageCost !== null && formatter.formatMoney(packageCost),
-            ),
+    packageSize !== null && {
+      value: formatter.formatAmount(packageSize, product.unit),
+      caption: 'in a package',
     },
-  ]
+    packageCost !== null && { value: formatMoney(packageCost), caption: 'for a package' },
+  ].filter((fact) => fact !== false)
 }
 
 export function ProductFacts({ product }: { product: Product }): ReactNode {
   const formatter = useFormatter()
   const { costPerUnit } = getProductStock(useDatabase(), product)
-  const rows = listFacts(product, costPerUnit, formatter).flatMap(({ title, value }) =>
-    value === null ? [] : <ListRow key={title} title={title} value={value} />,
+  const facts = listFacts(product, costPerUnit, formatter)
+  if (facts.length === 0) return null
+  return (
+    <Card style={styles.card}>
+      {facts.map(({ value, caption }) => (
+        <Column key={caption} accessible gap="none" style={styles.fact}>
+          <Text variant="figure">{value}</Text>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        </Column>
+      ))}
+    </Card>
   )
-  return rows.length > 0 && <RowGroup>{rows}</RowGroup>
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.gutter },
+  fact: { minWidth: '47%' },
+})

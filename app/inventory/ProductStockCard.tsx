@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react'
 
-import { Row } from '@/components/ui/Layout'
 import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { getProductStock } from '@/domain/inventory'
@@ -11,6 +10,8 @@ import { getUnitLabel } from '@/domain/units'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
+
+import { formatStockFigure } from './stockText'
 
 function CoverageLine({ product }: { product: Product }): ReactNode {
   const database = useDatabase()
@@ -39,19 +40,20 @@ function CoverageLine({ product }: { product: Product }): ReactNode {
 export function ProductStockCard({ product }: { product: Product }): ReactNode {
   const formatter = useFormatter()
   const { onHand, costPerUnit, value } = getProductStock(useDatabase(), product)
+  const unitCostLabel = (
+    <Text variant="label" color="onBrand">
+      {costPerUnit === null ? 'No price yet' : formatter.formatUnitCost(costPerUnit, product.unit)}
+    </Text>
+  )
   return (
-    <SummaryCard title="On hand">
-      <Row justify="space-between" align="baseline" isWrapping>
-        <SummaryFigure value={formatter.formatNumber(onHand)} unit={getUnitLabel(product.unit)} />
-        <Text variant="label" color="onBrand">
-          {costPerUnit === null
-            ? 'No price yet'
-            : joinDetails(
-                !!value && formatter.formatMoney(value),
-                formatter.formatUnitCost(costPerUnit, product.unit),
-              )}
-        </Text>
-      </Row>
+    <SummaryCard title="On hand" accessory={unitCostLabel}>
+      <SummaryFigure
+        value={formatStockFigure(onHand, formatter)}
+        unit={joinDetails(
+          getUnitLabel(product.unit),
+          !!value && `worth ${formatter.formatMoney(value)}`,
+        )}
+      />
       <CoverageLine product={product} />
     </SummaryCard>
   )

@@ -17,8 +17,8 @@ import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { recountStock } from '@/store/stockActions'
 
 import { DeletedProductScreen } from './DeletedProductScreen'
-import { formatStockChange } from './formatStockChange'
 import { StockPreview } from './StockPreview'
+import { formatStock, formatStockChange } from './stockText'
 import type { ScreenProps } from '../navigation/routes'
 
 interface RecountInput {
@@ -42,12 +42,11 @@ function RecountPreview({ control, product }: RecountPreviewProps): ReactNode {
   const difference = calculateRecountDifference(stock, countedQuantity)
   return (
     <StockPreview
-      title="After this recount"
-      lines={[
+      figures={[
         {
           label: 'On hand',
-          previousValue: formatter.formatAmount(stock.onHand, product.unit),
-          value: formatter.formatAmount(countedQuantity, product.unit),
+          previousValue: formatStock(stock.onHand, product.unit, formatter),
+          value: formatStock(countedQuantity, product.unit, formatter),
         },
         { label: 'Difference', value: formatStockChange(difference, product.unit, formatter) },
       ]}

@@ -15,6 +15,7 @@ import { saveRestock } from '@/store/stockActions'
 import { DeletedProductScreen } from './DeletedProductScreen'
 import { RestockFields } from './RestockFields'
 import { StockPreview } from './StockPreview'
+import { formatStock } from './stockText'
 import { useRestockForm, type RestockFormHandle } from './useRestockForm'
 import type { ScreenProps } from '../navigation/routes'
 
@@ -38,12 +39,11 @@ function RestockPreview({ form, product, parseInput }: RestockPreviewProps): Rea
 
   return (
     <StockPreview
-      title="After this restock"
-      lines={[
+      figures={[
         {
           label: 'On hand',
-          previousValue: formatter.formatAmount(stock.onHand, product.unit),
-          value: formatter.formatAmount(nextStock.onHand, product.unit),
+          previousValue: formatStock(stock.onHand, product.unit, formatter),
+          value: formatStock(nextStock.onHand, product.unit, formatter),
         },
         {
           label: 'Average cost',

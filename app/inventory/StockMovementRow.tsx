@@ -17,7 +17,7 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useRequestConfirmation } from '@/hooks/useOverlay'
 
-import { formatStockChange } from './formatStockChange'
+import { formatStockChange } from './stockText'
 
 function RestockRow({ restock }: { restock: Restock }): ReactNode {
   const navigation = useNavigation()
@@ -25,7 +25,7 @@ function RestockRow({ restock }: { restock: Restock }): ReactNode {
   const { id, productId, date, quantity, unit, totalCost } = restock
   return (
     <ListRow
-      title={id === getOpeningStockId(productId) ? 'Opening stock' : 'Restock'}
+      title={id === getOpeningStockId(productId) ? 'Opening stock' : 'Restocked'}
       subtitle={joinDetails(
         formatDate(date, useToday()),
         totalCost !== null && formatter.formatUnitCost(totalCost / quantity, unit),
@@ -58,7 +58,7 @@ function RecountRow({ recount }: { recount: StockAdjustment }): ReactNode {
 
   return (
     <ListRow
-      title="Recount"
+      title="Recounted"
       subtitle={formatDate(recount.date, useToday())}
       leading={<IconTile icon={ClipboardCheck} tone="other" />}
       value={change}

@@ -8,11 +8,12 @@ import { useRequestConfirmation, useShowToast } from '@/hooks/useOverlay'
 import { useRunWrite } from '@/hooks/useRunWrite'
 import { deleteProduct } from '@/store/productActions'
 
-function describeDeletion(database: Database, productId: string): string {
+function describeDeletion(database: Database, { id: productId, name }: Product): string {
   const entryCount = getProductApplications(database, productId).length
   const capCount = listProductCaps(database, productId).length
   return [
-    `Its stock${capCount > 0 ? ` and ${formatCount(capCount, 'cap')}` : ''} will be removed, and this can’t be undone.`,
+    `${name} will leave your inventory, and this can’t be undone.`,
+    capCount > 0 && `${formatCount(capCount, 'cap')} will be removed.`,
     entryCount > 0 &&
       `History keeps ${formatCount(entryCount, 'entry', 'entries')} under its name.`,
     listProductPlans(database, productId).length > 0 && 'Your plans for it stay.',
@@ -30,8 +31,8 @@ export function useDeleteProduct(product: Product): () => Promise<boolean> {
 
   return async function confirmAndDelete() {
     const choice = await requestConfirmation({
-      title: `Delete ${product.name}?`,
-      message: describeDeletion(store.getState().database, product.id),
+      title: 'Delete this product?',
+      message: describeDeletion(store.getState().database, product),
       confirmLabel: 'Delete product',
       cancelLabel: 'Keep product',
       isDestructive: true,

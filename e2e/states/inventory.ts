@@ -109,7 +109,7 @@ export const STATES = [
     async open(page) {
       await openProduct(page, /^Professional Greens.*, Granular/)
       await selectOption(page, 'Restocks')
-      await pressButton(page, /^Restock, /)
+      await pressButton(page, /^Restocked, /)
       await fillField(page, 'Total cost', '400000')
     },
   },

@@ -1,7 +1,0 @@
-import type { Formatter } from '@/domain/formatter'
-import type { Unit } from '@/domain/units'
-
-/** "+50 lb", "−10.4 lb" */
-export function formatStockChange(quantity: number, unit: Unit, formatter: Formatter): string {
-  return `${quantity > 0 ? '+' : ''}${formatter.formatAmount(quantity, unit)}`
-}
