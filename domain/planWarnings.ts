@@ -73,7 +73,7 @@ export function formatPlanWarning(
   if (warning.kind === 'stock') {
     return {
       title: `${formatter.formatAmount(warning.missingAmount, warning.unit)} short`,
-      message: 'Restock before then. Earlier plans are counted.',
+      message: 'With earlier plans. Restock first.',
     }
   }
   const { cap, projectedAmount } = warning

@@ -10,7 +10,6 @@ import { APPLICATION_TYPES, type PlannedApplication } from '@/domain/records'
 import { useToday } from '@/hooks/useAppStore'
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
-
 interface DayCellProps {
   date: IsoDate
   plans: readonly PlannedApplication[]

@@ -34,7 +34,7 @@ export function PlanCard({
   const formatter = useFormatter()
   const today = useToday()
   const { name, isOverdue, estimate } = usePlanDetails(plan)
-  const { markDone, skipPlan } = usePlanActions(plan)
+  const { markDone, editPlan, skipPlan } = usePlanActions(plan)
   const { addToCalendar } = useCalendarActions()
   const hasEvent = useHasCalendarEvent(plan.id)
 
@@ -44,10 +44,10 @@ export function PlanCard({
     hasEvent && 'In your calendar',
   ].filter(Boolean)
   const hasAlarm = hasEvent && plan.reminder
-  const secondaryAction =
-    isOverdue || hasEvent
-      ? { label: 'Skip', onPress: skipPlan }
-      : { label: 'Add to Calendar', onPress: () => addToCalendar([plan.id]) }
+  let secondaryAction: { label: string; onPress(): void } = { label: 'Edit', onPress: editPlan }
+  if (isOverdue) secondaryAction = { label: 'Skip', onPress: skipPlan }
+  else if (!hasEvent)
+    secondaryAction = { label: 'Add to Calendar', onPress: () => addToCalendar([plan.id]) }
 
   return (
     <Card style={styles.card}>

@@ -1,12 +1,9 @@
 import { useEffect, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { AreaField } from '@/components/form/AreaField'
-import { DateField } from '@/components/form/DateField'
 import { DecimalField } from '@/components/form/DecimalField'
 import { SegmentedField } from '@/components/form/SegmentedField'
 import { Card } from '@/components/ui/Card'
-import { Grid } from '@/components/ui/Grid'
 import { isBlank } from '@/domain/fieldSchemas'
 import { KIND_LABELS } from '@/domain/labels'
 import { hasCarrierField } from '@/domain/planInput'
@@ -14,6 +11,7 @@ import { APPLICATION_TYPES } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { toApplicationForm, type PlanFormPartProps } from './usePlanForm'
+import { DateAreaFields } from '../applications/DateAreaFields'
 import { ProductFields } from '../applications/ProductFields'
 import { QuantityFields } from '../applications/QuantityFields'
 import { useIsNitrogenSource } from '../applications/useLiveValues'
@@ -62,10 +60,7 @@ export function PlanFields({ form, target: { id, property } }: PlanFormPartProps
       />
       <Card>
         <ProductFields form={toApplicationForm(form)} target={{ id, property }} />
-        <Grid>
-          <DateField control={control} name="date" />
-          <AreaField control={control} name="area" label="Area to treat" />
-        </Grid>
+        <DateAreaFields form={toApplicationForm(form)} />
         <PlanQuantityFields form={form} />
         <CarrierField form={form} />
       </Card>

@@ -100,6 +100,16 @@ export const STATES = [
   },
   { name: 'plans-form-edit', parameters: ENTHUSIAST, open: openEditForm },
   { name: 'plans-form-extremes', parameters: EXTREMES, open: openEditForm },
+  {
+    name: 'plans-month-reminder',
+    parameters: ENTHUSIAST,
+    async open(page) {
+      await openEditForm(page)
+      await toggleSwitch(page, 'Reminder')
+      await pressButton(page, 'Save plan')
+      await openPlannedDay(page)
+    },
+  },
   { name: 'plans-calendar-added', parameters: ENTHUSIAST, open: addToCalendar },
   ...['denied', 'none', 'failing'].map((calendar) => ({
     name: `plans-calendar-${calendar}`,
