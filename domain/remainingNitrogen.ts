@@ -1,6 +1,6 @@
 import { calculateProductAmount } from './calculator'
+import { calculateSupply } from './calculatorResult'
 import type { Database } from './database'
-import { getProductStock } from './inventory'
 import { FLOAT_TOLERANCE } from './limits'
 import { findRecord, getOwnedRecords, getProducts } from './queries'
 import type { Product, Property } from './records'
@@ -54,9 +54,12 @@ export function calculateProductRequirement(
   })
   if (requiredAmount === null) return null
 
-  const shortfallAmount = requiredAmount - Math.max(0, getProductStock(database, product).onHand)
+  const { remainingAmount } = calculateSupply(database, product, {
+    amount: requiredAmount,
+    areaSqFt: property.areaSqFt,
+  })
   return {
     requiredAmount,
-    shortfallAmount: shortfallAmount > FLOAT_TOLERANCE ? shortfallAmount : 0,
+    shortfallAmount: remainingAmount < -FLOAT_TOLERANCE ? -remainingAmount : 0,
   }
 }

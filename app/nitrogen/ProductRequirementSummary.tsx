@@ -6,10 +6,9 @@ import { AlertRow } from '@/components/ui/AlertRow'
 import { Badge } from '@/components/ui/Badge'
 import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
-import { FLOAT_TOLERANCE } from '@/domain/limits'
-import { HIGH_NITROGEN_RATE_LB_PER_1K } from '@/domain/nitrogen'
 import type { Product } from '@/domain/records'
 import { calculateProductRequirement } from '@/domain/remainingNitrogen'
+import { countFeedings } from '@/domain/seasonPlanner'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -46,11 +45,9 @@ export function ProductRequirementSummary({
   }
 
   const { requiredAmount, shortfallAmount } = requirement
-  const applicationCount = Math.ceil(
-    remainingLbPer1k / HIGH_NITROGEN_RATE_LB_PER_1K - FLOAT_TOLERANCE,
-  )
+  const applicationCount = countFeedings(remainingLbPer1k)
   return (
-    <Column accessible gap="none">
+    <Column accessible gap="xs">
       <Row justify="space-between" isWrapping>
         <Text variant="figureMedium">{formatter.formatAmount(requiredAmount, product.unit)}</Text>
         {shortfallAmount > 0 ? (
@@ -59,7 +56,7 @@ export function ProductRequirementSummary({
             label={`${formatter.formatAmount(shortfallAmount, product.unit)} short`}
           />
         ) : (
-          <Badge tone="fertilizer" label="Your stock covers it" />
+          <Badge tone="fertilizer" label="In stock" />
         )}
       </Row>
       <Text variant="caption" color="textSecondary">

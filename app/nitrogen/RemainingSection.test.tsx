@@ -30,7 +30,7 @@ describe('amount left to apply', () => {
   })
 
   it.each([
-    [80, 'Your stock covers it'],
+    [80, 'In stock'],
     [75, '5 lb short'],
     [50, '20 lb short'],
   ])('after buying %d lb, says "%s"', async (quantity, expectedText) => {
