@@ -29,8 +29,9 @@ const EXPLANATIONS = {
   corrupt: {
     icon: TriangleAlert,
     tone: 'warning',
-    title: 'Some of your records are damaged',
-    message: 'Sward stopped before changing anything. Whichever way you go on, nothing is deleted.',
+    title: 'Some records are damaged',
+    message:
+      'Sward hasn’t changed anything. Whatever you choose, it keeps a copy of the damaged part.',
   },
   newerVersion: {
     icon: CircleArrowUp,
@@ -71,7 +72,7 @@ export function RecoveryScreen(): ReactNode {
           icon={FileBraces}
           tone="other"
           title="Export raw data"
-          subtitle="A copy of everything, exactly as stored"
+          subtitle="Everything, exactly as stored"
           exportFile={exportRawData}
         />
       </SettingsGroup>

@@ -54,9 +54,8 @@ export function useRecoveryActions(): RecoveryActions {
   async function confirmRepair({ validRecords }: StorageInspection): Promise<boolean> {
     const recordCount = formatCount(validRecords.filter(isLiveRecord).length, 'record')
     const result = await requestConfirmation({
-      title: `Open ${recordCount}?`,
-      message:
-        'The damaged part is set aside on this device, and you can export it from Settings. Totals may be off until sync or a backup brings back what is missing.',
+      title: 'Open what’s readable?',
+      message: `Sward can read ${recordCount}. The damaged part is set aside, and you can export it from Settings. Totals may be off until sync or a backup brings back what is missing.`,
       confirmLabel: 'Open my records',
       cancelLabel: 'Cancel',
     })
@@ -66,8 +65,8 @@ export function useRecoveryActions(): RecoveryActions {
   async function openValidRecords(): Promise<void> {
     setRepairProgress({ label: 'Checking your records' })
     const inspection = await requestInspection()
-    if (inspection && (await confirmRepair(inspection))) await runWrite(repairStorage(store))
     setRepairProgress(null)
+    if (inspection && (await confirmRepair(inspection))) await runWrite(repairStorage(store))
   }
 
   async function loadDatabase(): Promise<Database | null> {

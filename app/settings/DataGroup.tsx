@@ -31,7 +31,7 @@ export function DataGroup(): ReactNode {
         subtitle="One backup file, for iPhone or Android"
         exportFile={exportBackup}
       />
-      <RestoreRow subtitle="See what it adds before it does" />
+      <RestoreRow subtitle="Shows what it will add first" />
       {hasQuarantinedValues && (
         <ExportRow
           icon={FileBraces}

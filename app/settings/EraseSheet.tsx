@@ -39,7 +39,7 @@ export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode 
       <SheetRows>
         <OptionRow
           title="This device only"
-          subtitle="Sync is turned off here. Your other devices and the cloud keep their records."
+          subtitle="Turns sync off here. Your other devices and the cloud keep their records."
           leading={<IconTile icon={Smartphone} tone={scope === 'device' ? 'danger' : 'other'} />}
           isSelected={scope === 'device'}
           onPress={() => setScope('device')}
@@ -68,6 +68,8 @@ export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode 
         isDisabled={isBlocked}
         onPress={() => onContinue(scope)}
       />
+      {/* Last, so that a double tap on Continue cannot land on the confirmation's erase button. */}
+      <Button variant="secondary" label="Cancel" onPress={onClose} />
     </Sheet>
   )
 }

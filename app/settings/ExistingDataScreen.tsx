@@ -36,7 +36,7 @@ export function ExistingDataScreen({ navigation }: ScreenProps<'ExistingData'>):
         />
       </RowGroup>
       <SettingsGroup title="From a file">
-        <RestoreRow subtitle="Also moves between iPhone and Android" />
+        <RestoreRow subtitle="From an iPhone or an Android" />
       </SettingsGroup>
       <Text variant="caption" color="textSecondary" align="center">
         To make a backup on your other device, open Settings and tap Export all data.

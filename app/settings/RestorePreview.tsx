@@ -17,25 +17,52 @@ import { useFormatter } from '@/hooks/useFormatter'
 import type { RestoreSummary } from '@/sync/restoreRecords'
 
 interface RecordGroup {
-  label: string
+  singularLabel: string
+  pluralLabel: string
   icon: LucideIcon
   tone: ToneName
   recordTypes: RecordType[]
 }
 
 const RECORD_GROUPS: RecordGroup[] = [
-  { label: 'Lawns', icon: Fence, tone: 'fertilizer', recordTypes: ['property'] },
   {
-    label: 'Applications',
+    singularLabel: 'Lawn',
+    pluralLabel: 'Lawns',
+    icon: Fence,
+    tone: 'fertilizer',
+    recordTypes: ['property'],
+  },
+  {
+    singularLabel: 'Application',
+    pluralLabel: 'Applications',
     icon: CATEGORY_ICONS.fertilizer,
     tone: 'fertilizer',
     recordTypes: ['application'],
   },
-  { label: 'Mows', icon: CATEGORY_ICONS.mow, tone: 'mow', recordTypes: ['mow'] },
-  { label: 'Plans', icon: CalendarDays, tone: 'pgr', recordTypes: ['plan'] },
-  { label: 'Products', icon: CATEGORY_ICONS.other, tone: 'herbicide', recordTypes: ['product'] },
   {
-    label: 'Stock and limits',
+    singularLabel: 'Mow',
+    pluralLabel: 'Mows',
+    icon: CATEGORY_ICONS.mow,
+    tone: 'mow',
+    recordTypes: ['mow'],
+  },
+  {
+    singularLabel: 'Plan',
+    pluralLabel: 'Plans',
+    icon: CalendarDays,
+    tone: 'pgr',
+    recordTypes: ['plan'],
+  },
+  {
+    singularLabel: 'Product',
+    pluralLabel: 'Products',
+    icon: CATEGORY_ICONS.other,
+    tone: 'herbicide',
+    recordTypes: ['product'],
+  },
+  {
+    singularLabel: 'Stock or limit',
+    pluralLabel: 'Stock and limits',
     icon: Gauge,
     tone: 'other',
     recordTypes: ['restock', 'stockAdjustment', 'seasonGoal', 'cap'],
@@ -52,7 +79,7 @@ function AddedCount({ group, count }: { group: RecordGroup; count: number }): Re
           +{formatNumber(count)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {group.label}
+          {count === 1 ? group.singularLabel : group.pluralLabel}
         </Text>
       </Column>
     </Row>
@@ -71,7 +98,7 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
       {addedCount > 0 && (
         <Grid minColumnWidth={130}>
           {addedGroups.map(({ group, count }) => (
-            <AddedCount key={group.label} group={group} count={count} />
+            <AddedCount key={group.pluralLabel} group={group} count={count} />
           ))}
         </Grid>
       )}

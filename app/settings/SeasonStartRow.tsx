@@ -31,7 +31,7 @@ export function SeasonStartRow(): ReactNode {
     <>
       <ListRow
         title="Season starts"
-        subtitle={`Now in ${getSeasonLabel(season)}`}
+        subtitle={`${getSeasonLabel(season)} season`}
         value={MONTH_OPTIONS.find(({ value }) => value === property.seasonStartMonth)?.label}
         leading={<IconTile icon={CalendarRange} tone="fertilizer" />}
         hasChevron
