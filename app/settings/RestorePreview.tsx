@@ -72,7 +72,7 @@ const RECORD_GROUPS: RecordGroup[] = [
 function AddedCount({ group, count }: { group: RecordGroup; count: number }): ReactNode {
   const { formatNumber } = useFormatter()
   return (
-    <Row accessible gap="sm">
+    <Row accessible gap="sm" align="flex-start">
       <IconTile icon={group.icon} tone={group.tone} />
       <Column gap="none" isFlexible>
         <Text variant="control" isTabular>

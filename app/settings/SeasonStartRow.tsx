@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
 import { OptionSheet } from '@/components/ui/OptionSheet'
 import { MONTH_OPTIONS } from '@/domain/dateFormat'
+import { joinDetails } from '@/domain/labels'
 import { getSeasonLabel } from '@/domain/season'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useShowToast } from '@/hooks/useOverlay'
@@ -19,6 +20,7 @@ export function SeasonStartRow(): ReactNode {
   const property = useSelectedProperty()
   const season = useCurrentSeason()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const monthOption = MONTH_OPTIONS.find(({ value }) => value === property.seasonStartMonth)
 
   async function saveMonth(seasonStartMonth: number): Promise<void> {
     if (seasonStartMonth === property.seasonStartMonth) return
@@ -31,8 +33,7 @@ export function SeasonStartRow(): ReactNode {
     <>
       <ListRow
         title="Season starts"
-        subtitle={`${getSeasonLabel(season)} season`}
-        value={MONTH_OPTIONS.find(({ value }) => value === property.seasonStartMonth)?.label}
+        subtitle={joinDetails(monthOption?.label, `${getSeasonLabel(season)} season`)}
         leading={<IconTile icon={CalendarRange} tone="fertilizer" />}
         hasChevron
         onPress={() => setIsSheetOpen(true)}

@@ -42,7 +42,9 @@ it('stores the season start month on the lawn', async () => {
   await pressButton(/^Season starts/)
   await selectOption('March')
 
-  expect(screen.getByRole('button', { name: 'Season starts, 2027–28 season, March' })).toBeVisible()
+  expect(
+    screen.getByRole('button', { name: 'Season starts, March · 2027–28 season' }),
+  ).toBeVisible()
   expect(getProperties(await readStoredDatabase(services.storage))[0].seasonStartMonth).toBe(3)
 })
 

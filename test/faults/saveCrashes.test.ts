@@ -28,7 +28,7 @@ function getFigures(store) {
   }
 }
 
-describe('logging entries', () => {
+describe('saving applications', () => {
   const records = [createProperty(), createProduct(), createRestock({ quantity: 50 })]
 
   it('keeps every confirmed save after a crash at any write', async () => {
@@ -53,7 +53,7 @@ describe('logging entries', () => {
   })
 })
 
-describe('logging an entry that supplies a missing density', () => {
+describe('saving an application that supplies a missing density', () => {
   const liquid = { form: 'liquid', unit: 'gal', nPct: 20 }
   const records = [
     createProperty(),
