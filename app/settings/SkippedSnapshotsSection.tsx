@@ -61,6 +61,14 @@ const SKIP_DESCRIPTIONS: SkipDescription[] = [
 ]
 
 const MAX_LISTED_NAME_COUNT = 3
+const MAX_NAME_LENGTH = 28
+
+/** A snapshot's name holds a UUID, whose first characters are enough to find the file. */
+function abbreviateFileName(fileName: string): string {
+  return fileName.length > MAX_NAME_LENGTH
+    ? `${fileName.slice(0, 14)}…${fileName.slice(-9)}`
+    : fileName
+}
 
 /** One row per cause, with the names of its first files. */
 export function SkippedSnapshotsSection({
@@ -80,7 +88,10 @@ export function SkippedSnapshotsSection({
             key={reason}
             title={title}
             badge={files.length > 1 ? { label: `${files.length} files`, tone } : undefined}
-            subtitle={[advice, ...names.slice(0, MAX_LISTED_NAME_COUNT)].join('\n')}
+            subtitle={[
+              advice,
+              ...names.slice(0, MAX_LISTED_NAME_COUNT).map(abbreviateFileName),
+            ].join('\n')}
             leading={<IconTile icon={icon} tone={tone} />}
           />
         )

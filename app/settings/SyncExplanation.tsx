@@ -18,7 +18,7 @@ export function SyncExplanation(): ReactNode {
       />
       <ListRow
         title="Works without signal"
-        subtitle="Changes wait here until the next sync. If two devices edit one entry, the later edit stays."
+        subtitle="Changes wait for the next sync. If two edits clash, the later one stays."
         leading={<IconTile icon={WifiOff} tone="other" />}
       />
       <ListRow

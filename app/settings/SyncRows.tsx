@@ -9,12 +9,14 @@ import { useSync } from '@/hooks/useSync'
 
 import { SyncSwitchRow } from './SyncSwitchRow'
 import { useSyncDescription } from './useSyncDescription'
+import { useSyncDirectory } from './useSyncDirectory'
 
 /** The Sync group of the Settings screen. */
 export function SyncRows(): ReactNode {
   const navigation = useNavigation()
   const { status, syncNow } = useSync()
-  const { icon, tone, title, message } = useSyncDescription(status)
+  const { directoryInfo } = useSyncDirectory()
+  const { icon, tone, title, message } = useSyncDescription(status, directoryInfo)
   const skippedCount = status.skippedSnapshots.length
 
   return (

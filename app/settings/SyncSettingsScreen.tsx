@@ -9,7 +9,6 @@ import { ListRow } from '@/components/ui/ListRow'
 import { RowGroup } from '@/components/ui/RowGroup'
 import { Screen } from '@/components/ui/Screen'
 import { useSync } from '@/hooks/useSync'
-import type { SyncDirectoryInfo } from '@/services/syncStore'
 
 import { SkippedSnapshotsSection } from './SkippedSnapshotsSection'
 import { SyncExplanation } from './SyncExplanation'
@@ -18,44 +17,35 @@ import { SyncStatusCard } from './SyncStatusCard'
 import { SyncSwitchRow } from './SyncSwitchRow'
 import { useSyncDirectory } from './useSyncDirectory'
 
-function DirectoryWarning({ isReachable, isLocalOnly }: SyncDirectoryInfo): ReactNode {
-  if (isReachable && !isLocalOnly) return null
-  return (
-    <AlertRow
-      tone="warning"
-      icon={TriangleAlert}
-      title={isReachable ? 'This folder is on this phone only' : 'Your sync folder can’t be found'}
-      message={
-        isReachable
-          ? 'Your other devices can’t see it. Choose a folder in Google Drive or another cloud app.'
-          : 'It was moved or deleted, or Sward lost access to it. Choose it again.'
-      }
-    />
-  )
-}
-
 export function SyncSettingsScreen(): ReactNode {
   const { status } = useSync()
   const { directoryInfo, pickDirectory } = useSyncDirectory()
-  const activeDirectory = status.state === 'off' ? null : directoryInfo
+  const isUnavailable = status.state === 'unavailable'
 
   return (
     <Screen header={<StackHeader title="Sync" />}>
-      <SyncStatusCard onPickDirectory={pickDirectory} />
-      {activeDirectory && <DirectoryWarning {...activeDirectory} />}
+      <SyncStatusCard directoryInfo={directoryInfo} pickDirectory={pickDirectory} />
+      {isUnavailable && directoryInfo?.isReachable === false && (
+        <AlertRow
+          tone="warning"
+          icon={TriangleAlert}
+          title="Your sync folder can’t be found"
+          message="It was moved or deleted, or Sward lost access to it. Choose it again."
+        />
+      )}
       <RowGroup>
         <SyncSwitchRow />
-        {activeDirectory?.isReachable && (
+        {directoryInfo?.isReachable && (
           <ListRow
             title="Change sync folder"
-            subtitle="Use the same folder on every device"
+            subtitle="Use the same one on every device"
             leading={<IconTile icon={FolderSync} tone="mow" />}
             hasChevron
             onPress={pickDirectory}
           />
         )}
       </RowGroup>
-      {status.state === 'unavailable' && <SyncSetupSteps />}
+      {isUnavailable && <SyncSetupSteps />}
       <SkippedSnapshotsSection snapshots={status.skippedSnapshots} />
       <SyncExplanation />
     </Screen>

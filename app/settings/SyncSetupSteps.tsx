@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useAppStore'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 const ICLOUD_STEPS = [
-  'In the Settings app, tap your name at the top, or sign in to your Apple Account.',
+  'On the first page of Settings, tap your name or sign in.',
   'Tap iCloud, then Drive, and turn it on.',
   'Check that Sward is on in the list of apps that use iCloud Drive.',
 ]

@@ -14,6 +14,7 @@ import { useShowToast } from '@/hooks/useOverlay'
 import { useSync } from '@/hooks/useSync'
 
 import { useSyncDescription } from './useSyncDescription'
+import type { SyncDirectory } from './useSyncDirectory'
 
 function ICloudSetupButtons(): ReactNode {
   const { openSystemSettings } = useServices()
@@ -41,11 +42,13 @@ function ICloudSetupButtons(): ReactNode {
 }
 
 /** The state of sync, with the one action that moves it on. */
-export function SyncStatusCard({ onPickDirectory }: { onPickDirectory(): void }): ReactNode {
+export function SyncStatusCard({ directoryInfo, pickDirectory }: SyncDirectory): ReactNode {
   const { directoryPicker } = useServices().syncStore
   const { status, syncNow } = useSync()
-  const { icon, tone, title, message } = useSyncDescription(status)
+  const { icon, tone, title, message } = useSyncDescription(status, directoryInfo)
   const isUnavailable = status.state === 'unavailable'
+  const isLocalOnly = status.state === 'synced' && directoryInfo?.isLocalOnly
+  const isSetupRequired = isUnavailable || isLocalOnly
 
   return (
     <Card style={styles.card}>
@@ -60,15 +63,16 @@ export function SyncStatusCard({ onPickDirectory }: { onPickDirectory(): void })
           </Text>
         </Column>
       </Column>
-      {isUnavailable && !directoryPicker && <ICloudSetupButtons />}
-      {isUnavailable && directoryPicker && (
-        <Button label="Choose sync folder" icon={FolderOpen} onPress={onPickDirectory} />
+      {isSetupRequired && !directoryPicker && <ICloudSetupButtons />}
+      {isSetupRequired && directoryPicker && (
+        <Button label="Choose sync folder" icon={FolderOpen} onPress={pickDirectory} />
       )}
-      {!isUnavailable && status.state !== 'off' && (
+      {!isSetupRequired && (
         <Button
           label="Sync now"
           icon={RefreshCw}
           isBusy={status.state === 'syncing'}
+          isDisabled={status.state === 'off'}
           onPress={syncNow}
         />
       )}

@@ -4,11 +4,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Smartphone from 'lucide-react-native/icons/smartphone'
 
 import type { ToneName } from '@/constants/colors'
 import { formatDate } from '@/domain/dateFormat'
 import { toIsoDate, type IsoDate } from '@/domain/dates'
 import { useServices, useToday } from '@/hooks/useAppStore'
+import type { SyncDirectoryInfo } from '@/services/syncStore'
 import type { SyncStatus } from '@/store/syncController'
 import type { SyncFailureReason } from '@/sync/syncError'
 
@@ -35,7 +37,10 @@ function formatLastSync(lastSyncAt: string | null, today: IsoDate, languageTag: 
 }
 
 /** The user's view of `status`. */
-export function useSyncDescription(status: SyncStatus): SyncDescription {
+export function useSyncDescription(
+  status: SyncStatus,
+  directoryInfo?: SyncDirectoryInfo | null,
+): SyncDescription {
   const { locale, syncStore } = useServices()
   const lastSyncText = formatLastSync(status.lastSyncAt, useToday(), locale.languageTag)
 
@@ -52,14 +57,27 @@ export function useSyncDescription(status: SyncStatus): SyncDescription {
         icon: CloudOff,
         tone: 'warning',
         title: syncStore.directoryPicker ? 'Sync needs a folder' : 'Sync needs iCloud',
-        message: 'Until then, your data stays on this device.',
+        message: 'For now, your data stays on this device.',
       }
     case 'syncing':
-      return { icon: RefreshCw, tone: 'mow', title: 'Syncing…', message: lastSyncText }
+      return {
+        icon: RefreshCw,
+        tone: 'mow',
+        title: 'Syncing…',
+        message: status.lastSyncAt ? lastSyncText : 'You can keep using Sward.',
+      }
     case 'pending':
       return { icon: CloudUpload, tone: 'mow', title: 'Changes waiting', message: lastSyncText }
     case 'synced':
-      return { icon: CloudCheck, tone: 'fertilizer', title: 'Synced', message: lastSyncText }
+      return directoryInfo?.isLocalOnly
+        ? {
+            icon: Smartphone,
+            tone: 'warning',
+            title: 'On this phone only',
+            message:
+              'Your other devices can’t see your sync folder. Choose one in Google Drive or another cloud app.',
+          }
+        : { icon: CloudCheck, tone: 'fertilizer', title: 'Synced', message: lastSyncText }
     case 'failed':
       return {
         icon: CloudAlert,

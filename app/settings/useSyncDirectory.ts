@@ -5,7 +5,7 @@ import { useShowToast } from '@/hooks/useOverlay'
 import { useSync } from '@/hooks/useSync'
 import type { SyncDirectoryInfo } from '@/services/syncStore'
 
-interface SyncDirectory {
+export interface SyncDirectory {
   /** Null while no directory is picked, and on iOS. */
   directoryInfo: SyncDirectoryInfo | null
   /** Opens the system picker, then syncs. */
@@ -17,12 +17,12 @@ export function useSyncDirectory(): SyncDirectory {
   const { status, syncNow } = useSync()
   const showToast = useShowToast()
   const [directoryInfo, setDirectoryInfo] = useState<SyncDirectoryInfo | null>(null)
-  const [pickCount, setPickCount] = useState(0)
   const isUnavailable = status.state === 'unavailable'
 
+  // A run follows every pick, and each completed run changes `lastSyncAt`.
   useEffect(() => {
     directoryPicker?.getDirectoryInfo().then(setDirectoryInfo, () => setDirectoryInfo(null))
-  }, [directoryPicker, isUnavailable, pickCount])
+  }, [directoryPicker, isUnavailable, status.lastSyncAt])
 
   async function pickDirectory(): Promise<void> {
     try {
@@ -30,7 +30,6 @@ export function useSyncDirectory(): SyncDirectory {
     } catch {
       return showToast({ message: 'That folder can’t be used. Choose another one.' })
     }
-    setPickCount((count) => count + 1)
     await syncNow()
   }
 

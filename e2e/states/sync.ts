@@ -1,7 +1,7 @@
 import { findControl, pressButton } from '../appDriver'
 
 const BANNER_TEXT = 'Sync off – data stays on this device'
-const STATUS_ROW_PATTERN = /^(Synced|Syncing…|Sync failed),/
+const STATUS_ROW_PATTERN = /^(Synced|Syncing…|Sync failed|On this phone only),/
 
 const openFromBanner = (page) => pressButton(page, BANNER_TEXT)
 
@@ -17,7 +17,10 @@ function createState(name, parameters, open?) {
 export const STATES = [
   createState('banner', { sync: 'off' }),
   createState('banner-update', { sync: 'skipped' }),
-  createState('rows-failed', { sync: 'failing' }, (page) => pressButton(page, 'Settings')),
+  createState('rows-failed', { sync: 'failing' }, async (page) => {
+    await pressButton(page, 'Settings')
+    await findControl(page, 'button', 'Sync now').scrollIntoViewIfNeeded()
+  }),
   createState('synced', {}, openFromSettings),
   createState('syncing', { sync: 'slow' }, openFromSettings),
   createState('failed', { sync: 'failing' }, openFromSettings),
@@ -29,5 +32,6 @@ export const STATES = [
   createState('icloud-off', { sync: 'off' }, openFromBanner),
   createState('directory-none', { syncDirectory: 'none' }, openFromBanner),
   createState('directory-missing', { syncDirectory: 'missing' }, openFromBanner),
+  createState('directory-cloud', { syncDirectory: 'cloud' }, openFromSettings),
   createState('directory-local', { syncDirectory: 'local' }, openFromSettings),
 ]
