@@ -6,7 +6,7 @@ import { mergeRecords } from '@/sync/mergeRecords'
 import { FakeConnection } from './fakeConnection'
 
 /** The records of one cloud account, by id. Devices that share it sync with each other. */
-export type FakeCloudAccount = Map<string, StoredRecord>
+type FakeCloudAccount = Map<string, StoredRecord>
 
 /** One device's connection to an in-memory cloud account. */
 export class FakeSyncStore extends FakeConnection implements SyncStore {
