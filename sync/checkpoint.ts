@@ -24,7 +24,7 @@ export type FileSummary = z.infer<typeof fileSummarySchema>
 /** What this device knew about the directory at its last push. Losing it only costs a full read. */
 export type Checkpoint = z.infer<typeof checkpointSchema>
 
-export const EMPTY_CHECKPOINT: Checkpoint = {
+const EMPTY_CHECKPOINT: Checkpoint = {
   schemaVersion: SCHEMA_VERSION,
   summariesByFileId: {},
   lastPush: null,
