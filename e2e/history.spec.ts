@@ -56,6 +56,15 @@ test('history keeps a row after a short drag', async ({ page }) => {
   await expect(findControl(page, 'button', 'Undo')).toBeHidden()
 })
 
+test('history opens a row that was swiped and then restored', async ({ page }) => {
+  await swipeRowLeft(page, LATEST_MOW)
+  await pressButton(page, 'Undo')
+
+  await pressButton(page, LATEST_MOW)
+
+  await expect(findControl(page, 'button', 'Delete mow')).toBeVisible()
+})
+
 test('history downloads the filtered entries as CSV', async ({ page }) => {
   await selectOption(page, 'PGR')
   await pressButton(page, 'Filter entries')

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useState, type ReactNode } from 'react'
 
+import { SearchInput } from '@/components/form/SearchInput'
 import { TabHeader } from '@/components/ui/Headers'
 import { IconButton } from '@/components/ui/IconButton'
 import { formatEntryCount } from '@/domain/history'
@@ -10,7 +11,6 @@ import { joinDetails } from '@/domain/labels'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 
 import { FilterChips } from './FilterChips'
-import { HistorySearch } from './HistorySearch'
 import type { FilterProps } from './useHistoryFilter'
 
 interface HistoryHeaderProps extends FilterProps {
@@ -38,11 +38,13 @@ export function HistoryHeader(props: HistoryHeaderProps): ReactNode {
         subtitle={joinDetails(formatEntryCount(matchCount), name)}
         actions={
           <>
-            <IconButton
-              icon={Search}
-              accessibilityLabel="Search entries"
-              onPress={isSearchOpen ? closeSearch : () => setIsSearchOpen(true)}
-            />
+            {!isSearchOpen && (
+              <IconButton
+                icon={Search}
+                accessibilityLabel="Search entries"
+                onPress={() => setIsSearchOpen(true)}
+              />
+            )}
             <IconButton
               icon={SlidersHorizontal}
               accessibilityLabel="Filter entries"
@@ -53,8 +55,9 @@ export function HistoryHeader(props: HistoryHeaderProps): ReactNode {
         }
       />
       {isSearchOpen && (
-        <HistorySearch
-          text={filter.searchText}
+        <SearchInput
+          label="Search names and notes"
+          value={filter.searchText}
           onChangeText={(searchText) => onChange({ searchText })}
           onClose={closeSearch}
         />

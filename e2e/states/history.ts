@@ -57,6 +57,15 @@ export const STATES = [
     await findControl(page, 'button', 'Undo').waitFor()
   }),
   createState('export-sheet', ENTHUSIAST, (page) => pressButton(page, 'Export entries')),
+  createState('export-progress', ENTHUSIAST, async (page) => {
+    // The dev printer resolves at once. Dropping the timer before the export keeps it pending.
+    await page.evaluate(() => {
+      const { setTimeout } = window
+      window.setTimeout = (callback, delayMs) =>
+        delayMs === undefined ? 0 : setTimeout(callback, delayMs)
+    })
+    await exportPdf(page)
+  }),
   createState('export-failed', ENTHUSIAST, async (page) => {
     await page.evaluate(() => {
       window.open = () => {
