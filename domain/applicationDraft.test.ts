@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { GERMAN_LOCALE, US_LOCALE } from '@/dev/locales'
 import {

@@ -1,4 +1,4 @@
-import { createAnalysisSchema, type AnalysisInput } from './analysisInput'
+import { createAnalysisSchema } from './analysisInput'
 import type { ApplicationInput } from './applicationInput'
 import { calculateProductAmount, calculateRatePer1k } from './calculator'
 import { readArea, readDecimal, validateDecimal, type DecimalInput } from './fieldSchemas'
@@ -20,17 +20,12 @@ export interface Usage extends Analysis {
   enteredCost?: number | null
 }
 
-export type UsageInput = Pick<
+type UsageInput = Pick<
   ApplicationInput,
   'productId' | 'isAdHoc' | 'analysis' | 'cost' | 'area' | 'quantityMode' | 'quantity' | 'unit'
 >
 
 const getAnalysisSchema = memoizeByReference(createAnalysisSchema)
-
-/** Returns null while a field of the analysis is invalid. */
-export function readAnalysis(input: AnalysisInput, formatter: Formatter): Analysis | null {
-  return getAnalysisSchema(formatter).safeParse(input).data ?? null
-}
 
 export function listAvailableUnits(
   { productUnit, analysis }: Pick<ApplicationInput, 'productUnit' | 'analysis'>,
@@ -48,11 +43,11 @@ export function getQuantityMeasure(mode: QuantityMode, formatter: Formatter): Me
 /** Returns null while the input does not determine an amount. */
 export function readUsage(input: UsageInput, formatter: Formatter): Usage | null {
   const { productId, isAdHoc, cost, quantityMode, unit } = input
-  const analysis = readAnalysis(input.analysis, formatter)
+  const analysis = getAnalysisSchema(formatter).safeParse(input.analysis).data
   const areaSqFt = readArea(input.area, formatter)
   const measure = getQuantityMeasure(quantityMode, formatter)
   const quantity = validateDecimal(input.quantity, formatter, { measure })
-  if (analysis === null || areaSqFt === null || !('value' in quantity)) return null
+  if (!analysis || areaSqFt === null || !('value' in quantity)) return null
 
   const rateInput = { ...analysis, areaSqFt, unit }
   const amount = calculateProductAmount({ ...rateInput, quantityMode, quantity: quantity.value })

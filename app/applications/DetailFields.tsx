@@ -5,7 +5,6 @@ import { DecimalField, NumberInput } from '@/components/form/DecimalField'
 import { SwitchField } from '@/components/form/SwitchField'
 import { NoteField, TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
-import { Grid } from '@/components/ui/Grid'
 import { RowGroup } from '@/components/ui/RowGroup'
 import { calculateApplicationCost } from '@/domain/applicationDraft'
 import { isSprayed } from '@/domain/applicationInput'
@@ -83,19 +82,18 @@ export function DetailFields(props: FormPartProps): ReactNode {
       )}
       <Card>
         {isAdHoc && <CostField {...props} />}
-        {hasCarrier && <CarrierField {...props} />}
-        <Grid>
-          {!hasCarrier && (
-            <TextField
-              control={control}
-              name="spreaderSetting"
-              label="Spreader setting"
-              placeholder="Optional"
-              autoCorrect={false}
-            />
-          )}
-          <NoteField control={control} name="note" />
-        </Grid>
+        {hasCarrier ? (
+          <CarrierField {...props} />
+        ) : (
+          <TextField
+            control={control}
+            name="spreaderSetting"
+            label="Spreader setting"
+            placeholder="Optional"
+            autoCorrect={false}
+          />
+        )}
+        <NoteField control={control} name="note" />
       </Card>
     </>
   )

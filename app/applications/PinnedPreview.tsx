@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { Row } from '@/components/ui/Layout'
-import { StripedBackground } from '@/components/ui/StripedBackground'
+import { SummaryBar } from '@/components/ui/SummaryBar'
 import { Text } from '@/components/ui/Text'
-import { BRAND_COLORS } from '@/constants/colors'
-import { RADIUS, SPACING } from '@/constants/theme'
 import { previewCap, previewNitrogen } from '@/domain/applicationPreview'
 import { formatCapBalance } from '@/domain/capText'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -26,8 +22,7 @@ function CompactPreview(props: FormPartProps): ReactNode {
   const formatRate = isNitrogenSource ? formatNitrogenRate : formatUsageRate
 
   return (
-    <Row accessible justify="space-between" isWrapping style={styles.container}>
-      <StripedBackground borderRadius={RADIUS.field} />
+    <SummaryBar>
       <Text variant="caption" color="onBrandSecondary">
         <Text variant="control" color="onBrand" isTabular>
           {formatRate(usage, formatter)}
@@ -38,11 +33,11 @@ function CompactPreview(props: FormPartProps): ReactNode {
         <SeasonChange baseline={baseline} preview={previewNitrogen(baseline, usage)} />
       )}
       {capPreview && (
-        <Text variant="captionStrong" color="highlight">
+        <Text variant="captionStrong" color="onBrand">
           {`Cap: ${formatCapBalance(capPreview, formatter)}`}
         </Text>
       )}
-    </Row>
+    </SummaryBar>
   )
 }
 
@@ -51,12 +46,3 @@ export function PinnedPreview(props: FormPartProps): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   return isKeyboardVisible && <CompactPreview {...props} />
 }
-
-const styles = StyleSheet.create({
-  container: {
-    borderRadius: RADIUS.field,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    backgroundColor: BRAND_COLORS.gradient[1],
-  },
-})

@@ -64,6 +64,14 @@ it.each([
   expect(screen.queryByLabelText('Density')).toBeNull()
 })
 
+it('keeps the nitrogen card while the density is incomplete', async () => {
+  await enterOneGallon()
+
+  await fillField('Density', '1')
+
+  expect(screen.getByText('This feeding')).toBeVisible()
+})
+
 it('offers only volume units without a density', async () => {
   await enterOneGallon()
 

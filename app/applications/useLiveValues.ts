@@ -2,7 +2,8 @@ import { useMemo } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { getSeasonBaseline, type SeasonBaseline } from '@/domain/applicationPreview'
-import { readAnalysis, readUsage, type Usage } from '@/domain/applicationUsage'
+import { readUsage, type Usage } from '@/domain/applicationUsage'
+import { readDecimal } from '@/domain/fieldSchemas'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -32,6 +33,9 @@ export function useSeasonBaseline({ form, target }: FormPartProps): SeasonBaseli
 /** True for a product with nitrogen, and for a fertilizer whose analysis is still to come. */
 export function useIsNitrogenSource({ control }: ApplicationForm): boolean {
   const formatter = useFormatter()
-  const [type, productId, analysis] = useWatch({ control, name: ['type', 'productId', 'analysis'] })
-  return !!readAnalysis(analysis, formatter)?.nPct || (type === 'fertilizer' && productId === null)
+  const [type, productId, nPct] = useWatch({
+    control,
+    name: ['type', 'productId', 'analysis.nPct'],
+  })
+  return !!readDecimal(nPct, formatter) || (type === 'fertilizer' && productId === null)
 }
