@@ -40,3 +40,7 @@ it('uses grams and square meters in metric', () => {
     '5.000 g × 24% ÷ 465 m² = 2,58',
   ])
 })
+
+it('rounds a large converted weight to whole grams', () => {
+  expect(listEquations({ amount: 10.4 }, METRIC_FORMATTER)[0]).toBe('10,4 lb = 4.717 g')
+})

@@ -16,12 +16,16 @@ const FORMULA_UNITS = {
   metric: { weight: 'g', volume: 'l' },
 } as const
 
+/** A converted amount from this size on is shown without decimals. */
+const MIN_ROUNDED_AMOUNT = 1000
+
 function formatAmountIn(application: Application, toUnit: Unit, formatter: Formatter): string {
   const amount = convertAmount({ ...application, fromUnit: application.unit, toUnit })
   if (amount === null) {
     throw new RangeError(`application ${application.id} needs a density to convert to ${toUnit}`)
   }
-  return formatter.formatAmount(amount, toUnit)
+  const isRounded = toUnit !== application.unit && amount >= MIN_ROUNDED_AMOUNT
+  return formatter.formatAmount(isRounded ? Math.round(amount) : amount, toUnit)
 }
 
 function listWeightSteps(application: Application, formatter: Formatter): ArithmeticStep[] {
