@@ -94,6 +94,16 @@ it('erases nothing when the sync before an erase of all devices fails', async ()
   expect((await readStoredRecords(services)).map(({ deleted }) => deleted)).toEqual([false, false])
 })
 
+it('erases nothing while a snapshot of another device is not downloaded', async () => {
+  const skippedSnapshots = [{ fileName: 'sward-1.json', reason: 'unreadable' }]
+  const syncStore = Object.assign(new FakeSyncStore(), { skippedSnapshots })
+  const services = await openEraseSheet({ syncStore })
+
+  await confirmAllDevicesErase()
+
+  expect((await readStoredRecords(services)).map(({ deleted }) => deleted)).toEqual([false, false])
+})
+
 it('blocks an erase of all devices while sync is unavailable', async () => {
   await openEraseSheet({ syncStore: Object.assign(new FakeSyncStore(), { isSignedIn: false }) })
 

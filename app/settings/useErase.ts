@@ -54,6 +54,14 @@ export function useErase(): {
       const message = 'Sward couldn’t sync, so the erase would miss records on your other devices.'
       return offerRetry('allDevices', 'Nothing was erased', message)
     }
+    const hasUnmergedSnapshot = store.services.syncStore
+      .getSkippedSnapshots()
+      .some(({ reason }) => reason === 'unreadable' || reason === 'newerVersion')
+    if (hasUnmergedSnapshot) {
+      const message =
+        'Another device’s changes couldn’t be read yet, so the erase would miss them. Sync settings say why.'
+      return offerRetry('allDevices', 'Nothing was erased', message)
+    }
     setProgress({ label: 'Erasing' })
     await eraseAllDevices(store)
     const message =
