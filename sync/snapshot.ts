@@ -7,7 +7,7 @@ import { validateRecord } from '@/domain/validateRecord'
 const FORMAT_NAME = 'sward'
 
 /** Records validated between two yields to the event loop. A smaller file never yields. */
-const BATCH_SIZE = 2000
+const BATCH_SIZE = 500
 
 /** The content of a sync snapshot or a backup. */
 export interface Snapshot {
