@@ -44,6 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
+      <View style={styles.underlay} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, routeIndex) => {
           const isSelected = routeIndex === state.index
@@ -88,6 +89,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  // Hides scrolled content in the gap between the bar and the screen's edge.
+  underlay: {
+    position: 'absolute',
+    top: SPACING.xxl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
