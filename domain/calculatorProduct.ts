@@ -7,7 +7,7 @@ import { getDefaultUnit } from './products'
 import { getProductApplications } from './queries'
 import type { Product, ProductForm } from './records'
 import { findLatest } from './sorting'
-import { getDimension, type Unit } from './units'
+import { convertAmount, getDimension, type Unit } from './units'
 
 const SPRAYED_WEIGHT_UNITS: Record<UnitSystem, Unit> = { us: 'oz', metric: 'g' }
 
@@ -22,6 +22,18 @@ function getRateUnit(product: Product, mode: ProductForm, unitSystem: UnitSystem
   return isSprayedWeight ? SPRAYED_WEIGHT_UNITS[unitSystem] : getDefaultUnit(mode, unitSystem)
 }
 
+/** Returns the rate of the product's latest application, in `unit` per 1,000 sq ft. */
+function findLatestRate(database: Database, product: Product, unit: Unit): number | null {
+  const latest = findLatest(getProductApplications(database, product.id))
+  if (!latest) return null
+  return convertAmount({
+    amount: calculateRatePer1k(latest.amount, latest.areaSqFt),
+    fromUnit: latest.unit,
+    toUnit: unit,
+    densityLbPerGal: latest.densityLbPerGal,
+  })
+}
+
 /**
  * Returns the quantity fields after `product` is chosen. A typed rate stays, unless its unit has
  * the wrong dimension. Any other rate becomes that of the product's latest application.
@@ -33,17 +45,10 @@ export function getProductQuantityInput(
   unitSystem: UnitSystem,
 ): Pick<CalculatorInput, 'quantityMode' | 'rate' | 'unit'> {
   const quantityMode = product.nPct === 0 ? 'productRate' : input.quantityMode
-  const hasProductDimension = (unit: Unit): boolean =>
-    getDimension(unit) === getDimension(product.unit)
-
   const isRateTyped = typeof input.rate === 'string' && !isBlank(input.rate)
-  if (isRateTyped && hasProductDimension(input.unit))
+  if (isRateTyped && getDimension(input.unit) === getDimension(product.unit))
     return { quantityMode, rate: input.rate, unit: input.unit }
 
-  const latest = findLatest(getProductApplications(database, product.id))
-  if (latest && hasProductDimension(latest.unit)) {
-    const rate = calculateRatePer1k(latest.amount, latest.areaSqFt)
-    return { quantityMode, rate, unit: latest.unit }
-  }
-  return { quantityMode, rate: '', unit: getRateUnit(product, input.mode, unitSystem) }
+  const unit = getRateUnit(product, input.mode, unitSystem)
+  return { quantityMode, rate: findLatestRate(database, product, unit) ?? '', unit }
 }

@@ -42,6 +42,14 @@ export function formatCapBalance(usage: CapUsage<CapTerms>, formatter: Formatter
   return `${amountText} ${status === 'exceeded' ? 'over' : 'left'}`
 }
 
+/** "0.2 fl oz per 1,000 left this season" or "Over by 0.3 fl oz this season" */
+export function formatSeasonBalance(usage: CapUsage<CapTerms>, formatter: Formatter): string {
+  const { cap, usedAmount, status } = usage
+  return status === 'exceeded'
+    ? `Over by ${formatCapAmount(usedAmount - cap.capAmount, cap, formatter)} this season`
+    : `${formatCapBalance(usage, formatter)} this season`
+}
+
 /** "90%". Rounds down, so that "80%" always means amber and "100%" that nothing is left. */
 export function formatCapPercent(
   { cap, usedAmount }: CapUsage<CapTerms>,

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { addToDate, countDaysBetween } from './dates'
 import {
@@ -33,14 +33,27 @@ it('puts a single feeding on the first date', () => {
 })
 
 it('suggests starting four weeks after the previous feeding', () => {
-  expect(suggestFeedingDates(2, RANGE, '2027-09-04')).toEqual({
+  expect(
+    suggestFeedingDates(2, RANGE, { lastAppliedDate: '2027-09-04', plannedDates: [] }),
+  ).toEqual({
     firstDate: '2027-10-02',
     lastDate: '2027-10-30',
   })
 })
 
 it('suggests starting today when the previous feeding is older', () => {
-  expect(suggestFeedingDates(2, RANGE, '2027-05-01').firstDate).toBe('2027-09-11')
+  expect(
+    suggestFeedingDates(2, RANGE, { lastAppliedDate: '2027-05-01', plannedDates: [] }).firstDate,
+  ).toBe('2027-09-11')
+})
+
+it('suggests dates that keep 14 days from a planned feeding', () => {
+  const existingFeedings = { lastAppliedDate: '2027-09-04', plannedDates: ['2027-10-23'] }
+
+  expect(suggestFeedingDates(2, RANGE, existingFeedings)).toEqual({
+    firstDate: '2027-10-09',
+    lastDate: '2027-11-06',
+  })
 })
 
 it('suggests dates inside the range and 14 days apart whenever the feedings fit', () => {
@@ -55,11 +68,11 @@ it('suggests dates inside the range and 14 days apart whenever the feedings fit'
       const { startDate } = RANGE
       const range = { startDate, endDate: addToDate(startDate, dayCount, 'day') }
       fc.pre(feedingCount <= countPossibleFeedings(range))
-      const previousDate = addToDate(startDate, previousOffset, 'day')
+      const lastAppliedDate = addToDate(startDate, previousOffset, 'day')
 
       const { dates } = proposeFeedings(
         feedingCount,
-        suggestFeedingDates(feedingCount, range, previousDate),
+        suggestFeedingDates(feedingCount, range, { lastAppliedDate, plannedDates: ['2027-10-23'] }),
       )
 
       const intervals = dates.slice(1).map((date, index) => countDaysBetween(dates[index], date))

@@ -34,42 +34,81 @@ export function countPossibleFeedings({ startDate, endDate }: DateRange): number
   return Math.floor(countDaysBetween(startDate, endDate) / MIN_INTERVAL_DAYS) + 1
 }
 
+/** Returns `feedingCount` whole day offsets, evenly spaced from 0 to `spanDays`. */
+function listDayOffsets(feedingCount: number, spanDays: number): number[] {
+  const intervalDays = spanDays / Math.max(1, feedingCount - 1)
+  return Array.from({ length: feedingCount }, (_, index) => Math.round(index * intervalDays))
+}
+
+function isShortInterval(dayCount: number): boolean {
+  return Math.abs(dayCount) < MIN_INTERVAL_DAYS
+}
+
 /** Spaces equal feedings evenly from `firstDate` to `lastDate`. A single one is on `firstDate`. */
 export function proposeFeedings(
   remainingLbPer1k: number,
   { firstDate, lastDate }: FeedingDates,
 ): FeedingProposal {
   const feedingCount = countFeedings(remainingLbPer1k)
-  const intervalDays = countDaysBetween(firstDate, lastDate) / Math.max(1, feedingCount - 1)
+  const dayOffsets = listDayOffsets(feedingCount, countDaysBetween(firstDate, lastDate))
   return {
     nLbPer1k: remainingLbPer1k / feedingCount,
-    dates: Array.from({ length: feedingCount }, (_, feedingIndex) =>
-      addToDate(firstDate, Math.round(feedingIndex * intervalDays), 'day'),
-    ),
+    dates: dayOffsets.map((dayOffset) => addToDate(firstDate, dayOffset, 'day')),
   }
 }
 
+/** The feedings that the season already has. */
+export interface ExistingFeedings {
+  lastAppliedDate?: IsoDate
+  plannedDates: IsoDate[]
+}
+
+/** Returns the first existing feeding that is under `MIN_INTERVAL_DAYS` from one of `dates`. */
+export function findConflictingDate(
+  dates: readonly IsoDate[],
+  { lastAppliedDate, plannedDates }: ExistingFeedings,
+): IsoDate | undefined {
+  return [lastAppliedDate, ...plannedDates].find(
+    (existingDate) =>
+      existingDate && dates.some((date) => isShortInterval(countDaysBetween(date, existingDate))),
+  )
+}
+
 /**
- * Starts `SUGGESTED_INTERVAL_DAYS` after the previous feeding and keeps that interval, as far as
- * `range` allows. The dates are valid whenever `countPossibleFeedings(range) >= feedingCount`.
+ * Starts `SUGGESTED_INTERVAL_DAYS` after the last applied feeding, or later if that avoids the
+ * planned ones, and keeps that interval as far as `range` allows. The dates are valid whenever
+ * `countPossibleFeedings(range) >= feedingCount`.
  */
 export function suggestFeedingDates(
   feedingCount: number,
-  range: DateRange,
-  previousFeedingDate?: IsoDate,
+  { startDate, endDate }: DateRange,
+  { lastAppliedDate, plannedDates }: ExistingFeedings,
 ): FeedingDates {
-  function getDayOffset(date: IsoDate): number {
-    return countDaysBetween(range.startDate, date)
-  }
-  const endOffset = getDayOffset(range.endDate)
-  const preferredOffset = previousFeedingDate
-    ? getDayOffset(previousFeedingDate) + SUGGESTED_INTERVAL_DAYS
+  // Offsets count days from `startDate`.
+  const endOffset = countDaysBetween(startDate, endDate)
+  const plannedOffsets = plannedDates.map((date) => countDaysBetween(startDate, date))
+  const preferredOffset = lastAppliedDate
+    ? countDaysBetween(startDate, lastAppliedDate) + SUGGESTED_INTERVAL_DAYS
     : 0
-  const latestFirstOffset = endOffset - (feedingCount - 1) * MIN_INTERVAL_DAYS
-  const firstOffset = Math.max(0, Math.min(preferredOffset, latestFirstOffset))
-  const lastOffset = Math.min(endOffset, firstOffset + (feedingCount - 1) * SUGGESTED_INTERVAL_DAYS)
+  const maxOffset = endOffset - (feedingCount - 1) * MIN_INTERVAL_DAYS
+  const minOffset = Math.max(0, Math.min(preferredOffset, maxOffset))
+
+  function getSpanDays(firstOffset: number): number {
+    return Math.min(endOffset - firstOffset, (feedingCount - 1) * SUGGESTED_INTERVAL_DAYS)
+  }
+  function hasConflict(firstOffset: number): boolean {
+    return listDayOffsets(feedingCount, getSpanDays(firstOffset)).some((dayOffset) =>
+      plannedOffsets.some((planned) => isShortInterval(firstOffset + dayOffset - planned)),
+    )
+  }
+
+  const candidates = Array.from(
+    { length: maxOffset - minOffset + 1 },
+    (_, index) => minOffset + index,
+  )
+  const firstOffset = candidates.find((candidate) => !hasConflict(candidate)) ?? minOffset
   return {
-    firstDate: addToDate(range.startDate, firstOffset, 'day'),
-    lastDate: addToDate(range.startDate, lastOffset, 'day'),
+    firstDate: addToDate(startDate, firstOffset, 'day'),
+    lastDate: addToDate(startDate, firstOffset + getSpanDays(firstOffset), 'day'),
   }
 }

@@ -10,7 +10,6 @@ import { isNitrogenFertilizer } from './remainingNitrogen'
 import {
   countFeedings,
   getEarliestLastDate,
-  MIN_INTERVAL_DAYS,
   proposeFeedings,
   type FeedingDates,
   type FeedingProposal,
@@ -47,7 +46,7 @@ function getIntervalMessage(
     earliestLastDate > range.endDate
       ? 'Start earlier.'
       : `Choose ${formatDate(earliestLastDate, range.startDate)} or later.`
-  return `${feedingCount} feedings need at least ${MIN_INTERVAL_DAYS} days between them. ${advice}`
+  return `Too close together. ${advice}`
 }
 
 export function createPlannerSchema(

@@ -15,8 +15,9 @@ import { InputCard } from './InputCard'
 import { PinnedResult } from './PinnedResult'
 import { ResultActions } from './ResultActions'
 import { ResultCard } from './ResultCard'
-import { ResultDetails } from './ResultDetails'
 import { SprayerCard } from './SprayerCard'
+import { SupplyCard } from './SupplyCard'
+import { TankLoadsCard } from './TankLoadsCard'
 import { updateFields, useCalculatorForm } from './useCalculatorForm'
 import { useRememberSprayer } from './useRememberSprayer'
 
@@ -65,8 +66,9 @@ function Calculator(): ReactNode {
         <ResultCard form={form} />
         <InputCard form={form} onSelectProduct={selectProduct} />
         {mode === 'liquid' && <SprayerCard control={form.control} />}
-        <ResultDetails form={form} />
+        <TankLoadsCard form={form} />
         <ResultActions form={form} />
+        <SupplyCard form={form} />
       </Fragment>
     </Screen>
   )

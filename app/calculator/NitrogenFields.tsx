@@ -19,7 +19,7 @@ export function NitrogenPercentField({ form }: { form: CalculatorForm }): ReactN
       name="nPct"
       label="Nitrogen"
       suffix="%"
-      placeholder={quantityMode === 'targetN' ? undefined : 'Optional'}
+      placeholder={quantityMode === 'targetN' ? undefined : '0'}
       onChangeText={(text) => {
         form.setValue('productId', null)
         form.setValue('nPct', text, { shouldValidate: text !== '' })

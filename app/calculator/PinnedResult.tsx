@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/Text'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { getMainFigure, listDetailFigures } from './resultText'
-import { useLiveResult, type CalculatorForm } from './useCalculatorForm'
+import type { CalculatorForm } from './useCalculatorForm'
+import { useLiveResult } from './useLiveResult'
 
 /** Repeats the key figures above the keyboard, which scrolls the result card out of view. */
 export function PinnedResult({ form }: { form: CalculatorForm }): ReactNode {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 
 import { DateInput } from '@/components/form/DateField'
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text'
 import { formatCount } from '@/domain/labels'
 import { HIGH_NITROGEN_RATE_LB_PER_1K } from '@/domain/nitrogen'
 import { isNitrogenFertilizer } from '@/domain/remainingNitrogen'
-import { countFeedings, suggestFeedingDates } from '@/domain/seasonPlanner'
+import { countFeedings, MIN_INTERVAL_DAYS, suggestFeedingDates } from '@/domain/seasonPlanner'
 import {
   createPlannerSchema,
   type PlannerInput,
@@ -25,6 +25,7 @@ import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 import { saveProposedFeedings } from '@/store/seasonPlannerActions'
 
 import { ProposalReview } from './ProposalReview'
+import { ProposalWarnings } from './ProposalWarnings'
 import { RemainingNitrogenCard } from './RemainingNitrogenCard'
 import type { PlannerBaseline } from './usePlannerBaseline'
 
@@ -43,14 +44,16 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
   const formatter = useFormatter()
   const property = useSelectedProperty()
   const feedingCount = countFeedings(target.remainingLbPer1k)
-  const previousFeedingDate = baseline.contributions.at(-1)?.application.date
+  const [suggestedDates] = useState(() =>
+    suggestFeedingDates(feedingCount, target.range, baseline.existingFeedings),
+  )
 
   const schema = createPlannerSchema(useDatabase(), target)
   const form = useForm<PlannerInput, unknown, PlannerValues>({
     resolver: zodResolver(schema),
     defaultValues: {
       productId: initialProductId,
-      ...suggestFeedingDates(feedingCount, target.range, previousFeedingDate),
+      ...suggestedDates,
     },
   })
   // Every field is a picker, so its error can show at once instead of after a save.
@@ -103,10 +106,16 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
           )}
         </Grid>
         <Text variant="caption" color="textSecondary">
-          Each feeding is at most {maxRateText}. Choose dates when your grass is growing.
+          Feedings are at most {maxRateText}, and {MIN_INTERVAL_DAYS} or more days apart. Choose
+          dates when your grass is growing.
         </Text>
       </Card>
-      {proposal && <ProposalReview proposal={proposal} />}
+      {proposal && (
+        <>
+          <ProposalWarnings proposal={proposal} existingFeedings={baseline.existingFeedings} />
+          <ProposalReview proposal={proposal} />
+        </>
+      )}
     </FormScreen>
   )
 }

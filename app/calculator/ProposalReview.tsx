@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 
-import { AlertRow } from '@/components/ui/AlertRow'
 import { CategoryTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
 import { RowGroup } from '@/components/ui/RowGroup'
@@ -19,7 +16,6 @@ import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 import { SupplyRow } from './SupplyRow'
 
 export function ProposalReview({ proposal }: { proposal: PlannerValues }): ReactNode {
-  const navigation = useNavigation()
   const database = useDatabase()
   const formatter = useFormatter()
   const today = useToday()
@@ -43,15 +39,6 @@ export function ProposalReview({ proposal }: { proposal: PlannerValues }): React
 
   return (
     <>
-      {amount === null && (
-        <AlertRow
-          tone="warning"
-          icon={Droplet}
-          title="Amounts need the density"
-          message="You can save the plans now, or tap to add it."
-          onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
-        />
-      )}
       <SectionHeader
         title="Proposed feedings"
         detail={cost === null ? undefined : `${formatter.formatMoney(cost)} in all`}

@@ -42,7 +42,7 @@ function RateFields({ form, product }: QuantityFieldsProps): ReactNode {
       : listUnitsForForm(mode)
 
   return (
-    <Grid minColumnWidth={120}>
+    <Grid>
       <DecimalField
         control={control}
         name="rate"

@@ -10,7 +10,8 @@ import { formatSmallAmount } from '@/domain/smallAmount'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { getMainFigure, listDetailFigures } from './resultText'
-import { useLiveResult, type CalculatorForm } from './useCalculatorForm'
+import type { CalculatorForm } from './useCalculatorForm'
+import { useLiveResult } from './useLiveResult'
 
 export function ResultCard({ form }: { form: CalculatorForm }): ReactNode {
   const formatter = useFormatter()

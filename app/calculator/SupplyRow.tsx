@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { IconTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
 import type { Supply } from '@/domain/calculatorResult'
-import { formatCount, joinDetails } from '@/domain/labels'
+import { formatCount } from '@/domain/labels'
 import { FLOAT_TOLERANCE } from '@/domain/limits'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -17,15 +17,15 @@ export function SupplyRow({ supply }: { supply: Supply }): ReactNode {
   const { product, remainingAmount, packages } = supply
   const packageNoun = PACKAGE_NOUNS[product.form]
   const balanceText = formatter.formatAmount(Math.abs(remainingAmount), product.unit)
-  const coverageText =
-    packages &&
-    `One ${packageNoun} covers ${formatter.formatMeasure(packages.coverageSqFt, 'area')}`
+  const coverageLine = packages
+    ? `\nOne ${packageNoun} covers ${formatter.formatMeasure(packages.coverageSqFt, 'area')}`
+    : ''
 
   if (remainingAmount > -FLOAT_TOLERANCE) {
     return (
       <ListRow
         title="Nothing to buy"
-        subtitle={joinDetails(`Leaves ${balanceText}`, coverageText)}
+        subtitle={`Leaves ${balanceText} in stock${coverageLine}`}
         leading={<IconTile icon={PackageCheck} tone="fertilizer" />}
       />
     )
@@ -36,7 +36,7 @@ export function SupplyRow({ supply }: { supply: Supply }): ReactNode {
   return (
     <ListRow
       title={`Buy ${purchaseText}`}
-      subtitle={joinDetails(`${balanceText} short`, coverageText)}
+      subtitle={`You’re ${balanceText} short${coverageLine}`}
       leading={<IconTile icon={ShoppingBag} tone="warning" />}
     />
   )

@@ -2,9 +2,10 @@ import { calculateTotalForArea } from '@/domain/calculator'
 import type { CalculatorInput } from '@/domain/calculatorInput'
 import type { CalculatorResult } from '@/domain/calculatorResult'
 import type { Formatter } from '@/domain/formatter'
+import { formatCount } from '@/domain/labels'
 import { getUnitLabel } from '@/domain/units'
 
-import type { LiveResult } from './useCalculatorForm'
+import type { LiveResult } from './useLiveResult'
 
 /** Stands for a figure that the form does not determine yet. */
 const UNKNOWN_FIGURE = '–'
@@ -53,10 +54,11 @@ function getNitrogenFigure(
   return { value: formatter.formatMeasure(nitrogenLb, 'mass'), caption: 'nitrogen' }
 }
 
-/** The figures under the main one. The water and the rate hold their position while unknown. */
+/** The figures under the main one. Those that every result has hold their position meanwhile. */
 export function listDetailFigures({ input, result }: LiveResult, formatter: Formatter): Figure[] {
   const waterGal = result?.waterGal ?? null
   const cost = result?.supply?.cost ?? null
+  const purchaseCount = result?.supply?.packages?.purchaseCount ?? 0
   const figures = [
     input.mode === 'liquid' && {
       value: waterGal === null ? UNKNOWN_FIGURE : formatter.formatMeasure(waterGal, 'water'),
@@ -66,7 +68,11 @@ export function listDetailFigures({ input, result }: LiveResult, formatter: Form
       value: result ? formatter.formatProductRate(result.ratePer1k, input.unit) : UNKNOWN_FIGURE,
       caption: `per ${formatter.measures.productRate.shortLabel}`,
     },
-    result && getNitrogenFigure(result, formatter),
+    result
+      ? getNitrogenFigure(result, formatter)
+      : input.quantityMode === 'targetN' && { value: UNKNOWN_FIGURE, caption: 'nitrogen' },
+    input.mode === 'granular' &&
+      purchaseCount > 0 && { value: formatCount(purchaseCount, 'bag'), caption: 'to buy' },
     cost !== null && { value: formatter.formatMoney(cost), caption: 'cost' },
   ]
   return figures.filter((figure) => !!figure)

@@ -69,11 +69,7 @@ it('creates no duplicates when an interrupted save is repeated', async () => {
 it.each([
   ['First feeding', '2027-09-10', 'Choose today or a later date.'],
   ['Last feeding', '2028-01-01', 'This season ends on Dec 31.'],
-  [
-    'Last feeding',
-    '2027-10-08',
-    '3 feedings need at least 14 days between them. Choose Oct 9 or later.',
-  ],
+  ['Last feeding', '2027-10-08', 'Too close together. Choose Oct 9 or later.'],
 ])('rejects a "%s" on %s', async (label, date, expectedMessage) => {
   const services = await openPlanner()
   await pickDate(services, date, label)
@@ -82,6 +78,16 @@ it.each([
 
   expect(screen.getByText(expectedMessage)).toBeVisible()
   expect(await readStoredPlans(services)).toEqual([])
+})
+
+it('warns about a date close to a planned feeding', async () => {
+  const services = await openPlanner({
+    records: [createProduct(), createPlan({ date: '2027-10-02', targetRate: 1.5 })],
+  })
+
+  await pickDate(services, '2027-10-09')
+
+  expect(screen.getByText('Close to your Oct 2 feeding')).toBeVisible()
 })
 
 it('asks for a fertilizer when there is none', async () => {

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useEffect, useEffectEvent } from 'react'
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form'
+import { useForm, type UseFormReturn } from 'react-hook-form'
 
 import {
   createCalculatorSchema,
   type CalculatorInput,
   type CalculatorValues,
 } from '@/domain/calculatorInput'
-import { calculateResult, type CalculatorResult } from '@/domain/calculatorResult'
 import { toAreaInput, toDecimalInput } from '@/domain/fieldSchemas'
 import { getDefaultUnit } from '@/domain/products'
 import type { ProductForm } from '@/domain/records'
-import { useAppStore, useDatabase } from '@/hooks/useAppStore'
+import { useAppStore } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 
@@ -62,25 +61,4 @@ export function useCalculatorForm(mode: ProductForm): CalculatorForm {
     resetArea()
   }, [propertyId, areaSqFt])
   return form
-}
-
-export interface LiveResult {
-  input: CalculatorInput
-  /** Null while a field is invalid. */
-  result: CalculatorResult | null
-  /** The first field that blocks the result. */
-  invalidField?: keyof CalculatorInput
-}
-
-/** Re-renders its caller on every change to the form. */
-export function useLiveResult(form: CalculatorForm): LiveResult {
-  const database = useDatabase()
-  const formatter = useFormatter()
-  const input = useWatch({ control: form.control }) as CalculatorInput
-  const { data, error } = createCalculatorSchema(input, formatter).safeParse(input)
-  return {
-    input,
-    result: data ? calculateResult(database, data) : null,
-    invalidField: error?.issues[0]?.path[0] as keyof CalculatorInput | undefined,
-  }
 }

@@ -1,4 +1,5 @@
 import { getGoalProgress, type GoalProgress } from '@/domain/goals'
+import type { ExistingFeedings } from '@/domain/seasonPlanner'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
@@ -6,6 +7,7 @@ import { isPlanInBatch } from '@/store/seasonPlannerActions'
 
 export interface PlannerBaseline extends SeasonSummary {
   plannedLbPer1k: number
+  existingFeedings: ExistingFeedings
   /** Progress of the applied and planned nitrogen together. */
   projectedProgress: GoalProgress
 }
@@ -26,6 +28,10 @@ export function usePlannerBaseline(batchId: string): PlannerBaseline {
     plannedContributions,
     plannedLbPer1k,
     projectedLbPer1k,
+    existingFeedings: {
+      lastAppliedDate: summary.contributions.at(-1)?.application.date,
+      plannedDates: plannedContributions.map(({ plan }) => plan.date),
+    },
     projectedProgress: getGoalProgress(projectedLbPer1k, summary.goalLbPer1k),
   }
 }

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { RowGroup } from '@/components/ui/RowGroup'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import type { ProductCapUsage } from '@/domain/caps'
-import { formatCapBalance, formatCapPercent } from '@/domain/capText'
+import { formatCapPercent, formatSeasonBalance } from '@/domain/capText'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { useCapUsages } from '../limits/useCapUsages'
@@ -26,7 +26,7 @@ function CapAlertRow({ usage }: { usage: ProductCapUsage }): ReactNode {
       tone={isExceeded ? 'danger' : 'warning'}
       icon={isExceeded ? OctagonAlert : TriangleAlert}
       title={`${usage.product.name} is ${statusText} its cap`}
-      message={`${formatCapBalance(usage, formatter)} this season`}
+      message={formatSeasonBalance(usage, formatter)}
       onPress={() => navigation.navigate('CapDetail', { capId: usage.cap.id })}
     />
   )

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text'
 import type { CapTerms, CapUsage } from '@/domain/caps'
 import { formatCapBalance, formatCapLimit, formatCapNumber } from '@/domain/capText'
 import type { Product } from '@/domain/records'
+import { useIsCompact } from '@/hooks/useContentInsets'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { CapProgressBar, CapStatusBadge, getCapStatusLabel } from './CapProgress'
@@ -20,6 +21,7 @@ interface CapCardProps {
 
 export function CapCard({ product, usage, onPress }: CapCardProps): ReactNode {
   const formatter = useFormatter()
+  const isCompact = useIsCompact()
   const { cap, usedAmount } = usage
   const usageText = `${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}`
   const balanceText = formatCapBalance(usage, formatter)
@@ -34,12 +36,15 @@ export function CapCard({ product, usage, onPress }: CapCardProps): ReactNode {
             {usageText}
           </Text>
         </Column>
-        <CapStatusBadge usage={usage} />
+        {!isCompact && <CapStatusBadge usage={usage} />}
       </Row>
       <CapProgressBar usage={usage} />
-      <Text variant="caption" color="textSecondary">
-        {balanceText}
-      </Text>
+      <Row justify="space-between" isWrapping>
+        <Text variant="caption" color="textSecondary">
+          {balanceText}
+        </Text>
+        {isCompact && <CapStatusBadge usage={usage} />}
+      </Row>
     </Card>
   )
   if (!onPress) return card

@@ -49,10 +49,16 @@ function CapEntryRow({
 
 /** The cap's summary, then the applications that count toward it, newest first. */
 export function CapEntryList({ usage }: { usage: ProductCapUsage }): ReactNode {
+  const navigation = useNavigation()
   const contentStyle = useListContentStyle()
   const { cap, product } = usage
   const applications = [...usage.applications].sort((left, right) => compareByDate(right, left))
   const hasApplications = applications.length > 0
+
+  function openApplicationForm(): void {
+    const type = product.kind === 'other' ? 'herbicide' : product.kind
+    navigation.navigate('ApplicationForm', { prefill: { type, productId: product.id } })
+  }
 
   return (
     <FlashList
@@ -82,6 +88,7 @@ export function CapEntryList({ usage }: { usage: ProductCapUsage }): ReactNode {
           tone={product.kind}
           title="Not used this season"
           message="Each time you log this product on this lawn, it counts toward the cap here."
+          action={{ label: 'Log this product', onPress: openApplicationForm }}
         />
       }
       ListFooterComponent={

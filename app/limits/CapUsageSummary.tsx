@@ -5,7 +5,7 @@ import { CategoryTile } from '@/components/ui/IconTile'
 import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import type { ProductCapUsage } from '@/domain/caps'
-import { formatCapBalance, formatCapLimit, formatCapNumber } from '@/domain/capText'
+import { formatCapLimit, formatCapNumber, formatSeasonBalance } from '@/domain/capText'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { CapProgressBar, CapStatusBadge } from './CapProgress'
@@ -28,7 +28,7 @@ export function CapUsageSummary({ usage }: { usage: ProductCapUsage }): ReactNod
       </Row>
       <CapProgressBar usage={usage} />
       <Text variant="captionStrong" color={status === 'exceeded' ? 'danger' : 'text'}>
-        {formatCapBalance(usage, formatter)} this season
+        {formatSeasonBalance(usage, formatter)}
       </Text>
     </Card>
   )

@@ -8,7 +8,7 @@ import { TextButton } from '@/components/ui/TextButton'
 import { BRAND_COLORS } from '@/constants/colors'
 import type { Formatter } from '@/domain/formatter'
 import type { GoalProgress } from '@/domain/goals'
-import { formatCount, joinDetails } from '@/domain/labels'
+import { formatCount } from '@/domain/labels'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
@@ -62,12 +62,13 @@ export function GoalCard(): ReactNode {
         <SummaryFigure value="No goal yet" />
       )}
       <Text variant="caption" color="onBrandSecondary">
-        {joinDetails(
-          `${formatter.formatNitrogen(totalLbPer1k)} ${describeProgress(progress, formatter)}`,
-          uncountedApplications.length > 0 &&
-            `${formatCount(uncountedApplications.length, 'feeding')} not counted`,
-        )}
+        {`${formatter.formatNitrogen(totalLbPer1k)} ${describeProgress(progress, formatter)}`}
       </Text>
+      {uncountedApplications.length > 0 && (
+        <Text variant="captionStrong" color="highlight">
+          {formatCount(uncountedApplications.length, 'feeding')} not counted
+        </Text>
+      )}
     </SummaryCard>
   )
 }

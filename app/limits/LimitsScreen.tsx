@@ -33,7 +33,7 @@ export function LimitsScreen({ navigation }: ScreenProps<'Limits'>): ReactNode {
         <EmptyState
           icon={Gauge}
           title="No caps yet"
-          message="Enter the yearly maximum from a product’s label. Sward warns you at 80% and asks before you go over."
+          message="Enter the yearly maximum from a product’s label. Sward warns you before you pass it."
           action={addAction}
         />
       )}

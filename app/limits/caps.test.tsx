@@ -51,7 +51,7 @@ describe('Dashboard', () => {
     [1.59, 'Within your caps, Closest: T-Nex, at 79%'],
     [1.8, 'T-Nex is at 90% of its cap, 0.2 fl oz per 1,000 left this season'],
     [2, 'T-Nex is at 100% of its cap, None left this season'],
-    [2.3, 'T-Nex is over its cap, 0.3 fl oz per 1,000 over this season'],
+    [2.3, 'T-Nex is over its cap, Over by 0.3 fl oz per 1,000 this season'],
   ])('describes a use of %d against a cap of 2', async (ratePer1k, expectedLabel) => {
     await renderWithRecords([CAP, createPgrUse(ratePer1k)])
 
@@ -75,6 +75,16 @@ describe('Dashboard', () => {
       screen.getByRole('button', { name: 'Sep 11, 0.9 fl oz on 500 sq ft, +1.8, fl oz per 1,000' }),
     ).toBeVisible()
   })
+})
+
+it('leads from an unused cap to an entry of its product', async () => {
+  await renderWithRecords([CAP])
+  await pressButton('Manage')
+  await pressButton(/^T-Nex, /)
+
+  await pressButton('Log this product')
+
+  expect(screen.getByRole('button', { name: 'Product, T-Nex' })).toBeVisible()
 })
 
 describe('cap form', () => {

@@ -11,17 +11,16 @@ import { useTheme } from '@/hooks/useTheme'
 
 // In points. The grass is drawn once for `MAX_HEIGHT_IN` and scaled down to a lower cut.
 const DRAWING_HEIGHT = 136
-const MAX_CUT_HEIGHT = 96
-const MIN_CUT_HEIGHT = 12
+const MAX_CUT_HEIGHT = 100
 const CUT_LINE_WIDTH = 2
 
 const CLIPPINGS_OPACITY = 0.16
 const ANIMATION_CONFIG = { duration: 220 }
 
 const GRASS_LAYERS = [
-  { color: BRAND_COLORS.grass[0], minHeight: 104, maxHeight: 136, spacing: 7, seed: 5 },
-  { color: BRAND_COLORS.grass[1], minHeight: 96, maxHeight: 128, spacing: 7, seed: 23 },
-  { color: BRAND_COLORS.grass[2], minHeight: 56, maxHeight: 104, spacing: 6, seed: 61 },
+  { color: BRAND_COLORS.grass[0], minHeight: 116, maxHeight: 136, spacing: 5, seed: 5 },
+  { color: BRAND_COLORS.grass[1], minHeight: 104, maxHeight: 132, spacing: 6, seed: 23 },
+  { color: BRAND_COLORS.grass[2], minHeight: 60, maxHeight: 112, spacing: 8, seed: 61 },
 ]
 
 /** Draws the lowest `height` points of the grass. */
@@ -48,8 +47,8 @@ export function CutGrassDrawing({ heightIn }: { heightIn: number }): ReactNode {
   const { tones } = useTheme()
   const [width, setWidth] = useState(0)
 
-  const targetHeight =
-    MIN_CUT_HEIGHT + (heightIn / MAX_HEIGHT_IN) * (MAX_CUT_HEIGHT - MIN_CUT_HEIGHT)
+  // The square root keeps a putting-green cut visible and a common one from looking bare.
+  const targetHeight = MAX_CUT_HEIGHT * Math.sqrt(heightIn / MAX_HEIGHT_IN)
   const cutHeight = useDerivedValue(() => withTiming(targetHeight, ANIMATION_CONFIG))
   const grassStyle = useAnimatedStyle(() => ({
     transform: [{ scaleY: cutHeight.get() / MAX_CUT_HEIGHT }],

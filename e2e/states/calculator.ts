@@ -56,7 +56,7 @@ export const STATES = [
     parameters: { scenario: 'homeowner' },
     async open(page) {
       await openPlannerWithGoal(page, '5')
-      await pickDate(page, '2027-10-05', 'Last feeding')
+      await pickDate(page, '2027-10-12', 'Last feeding')
     },
   },
   {

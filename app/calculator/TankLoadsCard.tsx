@@ -6,59 +6,59 @@ import { IconTile } from '@/components/ui/IconTile'
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow'
 import { RowGroup } from '@/components/ui/RowGroup'
 import type { TankLoad } from '@/domain/calculator'
-import { formatCount, joinDetails } from '@/domain/labels'
+import { formatCount } from '@/domain/labels'
 import { formatSmallAmount } from '@/domain/smallAmount'
 import type { Unit } from '@/domain/units'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { SupplyRow } from './SupplyRow'
-import { useLiveResult, type CalculatorForm } from './useCalculatorForm'
+import type { CalculatorForm } from './useCalculatorForm'
+import { useLiveResult } from './useLiveResult'
 
-interface TankRowProps extends Pick<ListRowProps, 'title' | 'valueCaption' | 'leading'> {
+interface TankRowProps extends Pick<ListRowProps, 'title' | 'leading'> {
   load: TankLoad
   unit: Unit
+  isRepeated?: boolean
 }
 
-function TankRow({ load, unit, ...rowProps }: TankRowProps): ReactNode {
+function TankRow({ load, unit, isRepeated, ...rowProps }: TankRowProps): ReactNode {
   const formatter = useFormatter()
   const waterText = formatter.formatMeasure(load.waterGal, 'water')
   const areaText = formatter.formatMeasure(load.areaSqFt, 'area')
-  const smallAmountText = formatSmallAmount(load.productAmount, unit, formatter)
+  const amountText = formatter.formatAmount(load.productAmount, unit)
   return (
     <ListRow
       {...rowProps}
-      subtitle={[joinDetails(waterText, areaText), smallAmountText].filter(Boolean).join('\n')}
-      value={formatter.formatAmount(load.productAmount, unit)}
+      subtitle={`${waterText} of water\nfor ${areaText}`}
+      value={isRepeated ? `${amountText} each` : amountText}
+      valueCaption={formatSmallAmount(load.productAmount, unit, formatter) ?? undefined}
     />
   )
 }
 
-/** The tank loads and what to buy, as far as the form determines them. */
-export function ResultDetails({ form }: { form: CalculatorForm }): ReactNode {
+export function TankLoadsCard({ form }: { form: CalculatorForm }): ReactNode {
   const { input, result } = useLiveResult(form)
-  if (!result?.tankLoads && !result?.supply) return null
-  const { tankLoads, supply } = result
+  const tankLoads = result?.tankLoads
+  if (!tankLoads) return null
 
   return (
     <RowGroup>
-      {tankLoads && tankLoads.fullTankCount > 0 && (
+      {tankLoads.fullTankCount > 0 && (
         <TankRow
           title={formatCount(tankLoads.fullTankCount, 'full tank')}
-          valueCaption="per tank"
+          isRepeated={tankLoads.fullTankCount > 1}
           leading={<IconTile icon={Droplets} tone="mow" />}
           load={tankLoads.fullTank}
           unit={input.unit}
         />
       )}
-      {tankLoads?.partialTank && (
+      {tankLoads.partialTank && (
         <TankRow
-          title={tankLoads.fullTankCount > 0 ? 'Last, partial tank' : 'One partial tank'}
+          title={tankLoads.fullTankCount > 0 ? 'Last tank' : 'Partial tank'}
           leading={<IconTile icon={Droplet} tone="mow" />}
           load={tankLoads.partialTank}
           unit={input.unit}
         />
       )}
-      {supply && <SupplyRow supply={supply} />}
     </RowGroup>
   )
 }
