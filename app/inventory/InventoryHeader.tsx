@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
-import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 
-import { Input } from '@/components/form/Input'
+import { SearchInput } from '@/components/form/SearchInput'
 import { TabHeader } from '@/components/ui/Headers'
 import { IconButton } from '@/components/ui/IconButton'
 
@@ -37,23 +36,12 @@ export function InventoryHeader(props: InventoryHeaderProps): ReactNode {
         }
       />
       {isSearchable && isSearchOpen && (
-        <Input
+        <SearchInput
           label="Search products"
           placeholder="Name, kind or N-P-K"
           value={query}
           onChangeText={onChangeQuery}
-          autoFocus
-          autoCorrect={false}
-          autoCapitalize="none"
-          returnKeyType="search"
-          suffix={
-            <IconButton
-              icon={X}
-              variant="plain"
-              accessibilityLabel="Close search"
-              onPress={() => onChangeQuery(null)}
-            />
-          }
+          onClose={() => onChangeQuery(null)}
         />
       )}
     </>

@@ -51,7 +51,7 @@ export function PackageFields({ form, isDimensionFixed, children }: PackageField
         }
       />
       <Card>
-        <Grid minColumnWidth={150}>
+        <Grid minColumnWidth={180}>
           <DecimalField
             control={control}
             name="packageSize"

@@ -41,9 +41,8 @@ function listFacts(product: Product, costPerUnit: number | null, formatter: Form
     },
     packageSize !== null && {
       value: formatter.formatAmount(packageSize, product.unit),
-      caption: 'in a package',
+      caption: packageCost === null ? 'package' : `package at ${formatMoney(packageCost)}`,
     },
-    packageCost !== null && { value: formatMoney(packageCost), caption: 'for a package' },
   ].filter((fact) => fact !== false)
 }
 

@@ -78,8 +78,8 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
       <PackageFields form={form} isDimensionFixed={hasRecords}>
         {hasRecords && (
           <Text variant="caption" color="textSecondary">
-            Its records are by {getDimension(product.unit)}, so its unit is too. The package fills
-            in your next restock; to correct what you paid, edit that restock.
+            A new cost applies to future restocks. To correct what you paid, edit that restock. The
+            unit stays a {getDimension(product.unit)}, because this product has records.
           </Text>
         )}
       </PackageFields>

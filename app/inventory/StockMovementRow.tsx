@@ -31,7 +31,7 @@ function RestockRow({ restock }: { restock: Restock }): ReactNode {
         totalCost !== null && formatter.formatUnitCost(totalCost / quantity, unit),
       )}
       leading={<IconTile icon={PackagePlus} tone="other" />}
-      value={formatStockChange(quantity, unit, formatter)}
+      value={`+${formatter.formatAmount(quantity, unit)}`}
       valueTone="fertilizer"
       valueCaption={totalCost === null ? 'No price' : formatter.formatMoney(totalCost)}
       onPress={() => navigation.navigate('RestockForm', { productId, restockId: id })}
@@ -82,7 +82,7 @@ function UsageRow({ application }: { application: Application }): ReactNode {
         formatDate(date, useToday()),
         formatter.formatMeasure(areaSqFt, 'area'),
       )}
-      value={formatStockChange(-amount, unit, formatter)}
+      value={formatter.formatAmount(-amount, unit)}
       valueCaption={cost === null ? 'No price' : formatter.formatMoney(cost)}
       onPress={() => navigation.navigate('ApplicationForm', { applicationId: id })}
     />

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Column, Row } from '@/components/ui/Layout'
-import { StripedBackground } from '@/components/ui/StripedBackground'
+import { Column } from '@/components/ui/Layout'
+import { SummaryBar } from '@/components/ui/SummaryBar'
 import { Text } from '@/components/ui/Text'
-import { BRAND_COLORS } from '@/constants/colors'
-import { RADIUS, SPACING } from '@/constants/theme'
 
 interface PreviewFigure {
   label: string
@@ -17,10 +15,9 @@ interface PreviewFigure {
 /** The live result of a stock form, short enough to stay pinned above the keyboard. */
 export function StockPreview({ figures }: { figures: PreviewFigure[] }): ReactNode {
   return (
-    <Row align="flex-start" isWrapping style={styles.container}>
-      <StripedBackground borderRadius={RADIUS.button} />
+    <SummaryBar>
       {figures.map(({ label, value, previousValue = value }) => (
-        <Column key={label} accessible gap="none" style={styles.figure}>
+        <Column key={label} gap="none" style={styles.figure}>
           <Text variant="caption" color="onBrandSecondary">
             {label}
           </Text>
@@ -34,16 +31,10 @@ export function StockPreview({ figures }: { figures: PreviewFigure[] }): ReactNo
           )}
         </Column>
       ))}
-    </Row>
+    </SummaryBar>
   )
 }
 
 const styles = StyleSheet.create({
-  container: {
-    borderRadius: RADIUS.button,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    backgroundColor: BRAND_COLORS.gradient[1],
-  },
-  figure: { flexGrow: 1, minWidth: '40%' },
+  figure: { alignSelf: 'flex-start', flexGrow: 1, minWidth: '40%' },
 })
