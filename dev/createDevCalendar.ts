@@ -3,7 +3,7 @@ import { FakeCalendar } from '@/test/fakeCalendar'
 
 /**
  * `?calendar=denied` denies permission, `failing` rejects every call after the permission request,
- * and `none` has no writable calendar.
+ * `none` has no writable calendar, and `outdated` creates events but rejects their updates.
  */
 export function createDevCalendar(parameters: URLSearchParams): CalendarService {
   const state = parameters.get('calendar')
@@ -11,5 +11,7 @@ export function createDevCalendar(parameters: URLSearchParams): CalendarService 
   calendar.permission = state === 'denied' ? 'denied' : 'granted'
   calendar.shouldFail = state === 'failing'
   if (state === 'none') calendar.calendars = []
+  if (state === 'outdated')
+    calendar.updateEvent = () => Promise.reject(new Error('updateEvent failed: calendar=outdated'))
   return calendar
 }

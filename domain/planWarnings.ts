@@ -73,7 +73,7 @@ export function formatPlanWarning(
   if (warning.kind === 'stock') {
     return {
       title: `${formatter.formatAmount(warning.missingAmount, warning.unit)} short`,
-      message: 'With earlier plans. Restock first.',
+      message: 'Counting earlier plans. Restock first.',
     }
   }
   const { cap, projectedAmount } = warning

@@ -13,6 +13,7 @@ import { formatDate, formatRelativeDate } from '@/domain/dateFormat'
 import { joinDetails } from '@/domain/labels'
 import { formatPlanQuantity } from '@/domain/planFormat'
 import { useToday } from '@/hooks/useAppStore'
+import { useIsCompact } from '@/hooks/useContentInsets'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -32,6 +33,7 @@ export function PlanCard({
 }: PlanItemProps & { isDateShown: boolean }): ReactNode {
   const { colors } = useTheme()
   const formatter = useFormatter()
+  const isCompact = useIsCompact()
   const today = useToday()
   const { name, isOverdue, estimate } = usePlanDetails(plan)
   const { markDone, editPlan, skipPlan } = usePlanActions(plan)
@@ -59,12 +61,12 @@ export function PlanCard({
           .join(', ')}
         leading={<CategoryTile category={plan.type} />}
         trailing={hasAlarm && <Bell size={18} color={colors.textSecondary} />}
-        hasChevron
+        hasChevron={!isCompact}
         onPress={() => onOpen(plan.id)}
       />
       <Column style={styles.footer}>
         <PlanWarningRows warnings={warnings} />
-        <Grid minColumnWidth={120}>
+        <Grid minColumnWidth={138}>
           <Button
             size="small"
             variant="secondary"

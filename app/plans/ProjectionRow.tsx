@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { getGoalProgress } from '@/domain/goals'
 import { formatCount, joinDetails } from '@/domain/labels'
+import { useIsCompact } from '@/hooks/useContentInsets'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
@@ -12,6 +13,7 @@ import { useCurrentSeason } from '@/hooks/useSelectedProperty'
 /** Where the open plans take the current season's nitrogen. */
 export function ProjectionRow(): ReactNode {
   const navigation = useNavigation()
+  const isCompact = useIsCompact()
   const { formatNitrogen, measures } = useFormatter()
   const { plannedContributions, projectedLbPer1k, goalLbPer1k } =
     useSeasonSummary(useCurrentSeason())
@@ -21,10 +23,10 @@ export function ProjectionRow(): ReactNode {
   return (
     <AlertRow
       tone={isOverGoal ? 'warning' : 'fertilizer'}
-      icon={TrendingUp}
-      title={`Season ends at ${formatNitrogen(projectedLbPer1k)} ${measures.nitrogenRate.shortLabel}`}
+      icon={isCompact ? undefined : TrendingUp}
+      title={`Plans reach ${formatNitrogen(projectedLbPer1k)} ${measures.nitrogenRate.shortLabel}`}
       message={joinDetails(
-        `${formatCount(plannedContributions.length, 'feeding')} planned`,
+        `${formatCount(plannedContributions.length, 'feeding')} this season`,
         goalLbPer1k !== null &&
           `${isOverGoal ? 'over your goal of' : 'goal'} ${formatNitrogen(goalLbPer1k)}`,
       )}

@@ -94,7 +94,7 @@ describe('list', () => {
     ])
 
     expect(
-      getButton('Season ends at 2.75 lb N / 1,000, 1 feeding planned · goal 4.00'),
+      getButton('Plans reach 2.75 lb N / 1,000, 1 feeding this season · goal 4.00'),
     ).toBeVisible()
   })
 

@@ -117,6 +117,18 @@ export const STATES = [
     open: addToCalendar,
   })),
   {
+    name: 'plans-calendar-outdated',
+    parameters: { ...ENTHUSIAST, calendar: 'outdated' },
+    async open(page) {
+      await addToCalendar(page)
+      await pressButton(page, /^Edit, /)
+      await toggleSwitch(page, 'Reminder')
+      await pressButton(page, 'Save plan')
+      await page.getByText('Calendar not updated').waitFor()
+    },
+  },
+  { name: 'plans-dashboard', parameters: ENTHUSIAST },
+  {
     name: 'plans-calendar-choice',
     parameters: { scenario: 'blank' },
     async open(page) {
