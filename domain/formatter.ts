@@ -34,6 +34,8 @@ export interface Formatter extends FormatSettings {
   formatPercent(ratio: number): string
 }
 
+const MAX_DECIMALS = 8
+
 const numberFormats = new Map<string, Intl.NumberFormat>()
 
 /** Constructing an `Intl.NumberFormat` costs far more than using one. */
@@ -45,14 +47,14 @@ function getNumberFormat(locale: string, options: Intl.NumberFormatOptions): Int
 }
 
 /**
- * A value with at most four decimals keeps them all (1.125). A longer one is rounded to two
+ * A value with at most five significant digits keeps them all (1.125). A longer one is rounded to two
  * decimals from 1 up, and to three significant digits below 1.
  */
 function getRequiredDecimals(value: number): number {
   const magnitude = Math.abs(value)
-  if (Math.abs(magnitude - Number(magnitude.toFixed(4))) < FLOAT_TOLERANCE) return 4
+  if (Math.abs(magnitude - Number(magnitude.toPrecision(5))) < FLOAT_TOLERANCE) return MAX_DECIMALS
   if (magnitude >= 1) return 2
-  return Math.min(8, 2 - Math.floor(Math.log10(magnitude)))
+  return Math.min(MAX_DECIMALS, 2 - Math.floor(Math.log10(magnitude)))
 }
 
 export function createFormatter(settings: FormatSettings): Formatter {
