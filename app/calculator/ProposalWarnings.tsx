@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 
+import { MissingDensityRow } from '@/components/MissingDensityRow'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { formatDate } from '@/domain/dateFormat'
 import { isDensityMissing } from '@/domain/products'
@@ -21,7 +20,6 @@ interface ProposalWarningsProps {
 
 /** Neither warning blocks the save. */
 export function ProposalWarnings({ proposal, existingFeedings }: ProposalWarningsProps): ReactNode {
-  const navigation = useNavigation()
   const today = useToday()
   const { product, dates } = proposal
   const conflictingDate = findConflictingDate(dates, existingFeedings)
@@ -37,12 +35,9 @@ export function ProposalWarnings({ proposal, existingFeedings }: ProposalWarning
         />
       )}
       {isDensityMissing(product) && (
-        <AlertRow
-          tone="warning"
-          icon={Droplet}
-          title="Amounts need the density"
-          message="Add it now, or save without it."
-          onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
+        <MissingDensityRow
+          productId={product.id}
+          message="The amounts need it. You can save without it."
         />
       )}
     </>

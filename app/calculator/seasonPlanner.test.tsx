@@ -99,7 +99,7 @@ it('asks for a fertilizer when there is none', async () => {
 it('says that the amounts of a liquid need its density', async () => {
   await openPlanner({ records: [createProduct({ form: 'liquid', unit: 'gal' })] })
 
-  expect(screen.getByText('Amounts need the density')).toBeVisible()
+  expect(screen.getByRole('button', { name: /^Add the density/ })).toBeVisible()
 })
 
 describe('late in the season', () => {

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
-import Droplet from 'lucide-react-native/icons/droplet'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 
+import { MissingDensityRow } from '@/components/MissingDensityRow'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { CategoryTile } from '@/components/ui/IconTile'
 import { Column, Row } from '@/components/ui/Layout'
@@ -20,7 +19,6 @@ import { formatStock } from './stockText'
 
 /** The part of a product's screen above its restocks and uses. */
 export function ProductOverview({ product }: { product: Product }): ReactNode {
-  const navigation = useNavigation()
   const formatter = useFormatter()
   const { onHand } = getProductStock(useDatabase(), product)
 
@@ -51,12 +49,9 @@ export function ProductOverview({ product }: { product: Product }): ReactNode {
         />
       )}
       {isDensityMissing(product) && (
-        <AlertRow
-          tone="warning"
-          icon={Droplet}
-          title="Add the density"
+        <MissingDensityRow
+          productId={product.id}
           message="Its nitrogen can’t be counted without it"
-          onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
         />
       )}
       <ProductFacts product={product} />

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native'
-import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 
-import { AlertRow } from '@/components/ui/AlertRow'
+import { MissingDensityRow } from '@/components/MissingDensityRow'
 import { Badge } from '@/components/ui/Badge'
 import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
@@ -23,7 +21,6 @@ export function ProductRequirementSummary({
   product,
   remainingLbPer1k,
 }: ProductRequirementSummaryProps): ReactNode {
-  const navigation = useNavigation()
   const formatter = useFormatter()
   const property = useSelectedProperty()
   const requirement = calculateProductRequirement(useDatabase(), {
@@ -34,12 +31,9 @@ export function ProductRequirementSummary({
 
   if (!requirement) {
     return (
-      <AlertRow
-        tone="warning"
-        icon={Droplet}
-        title="This liquid needs a density"
-        message="Add it to see how much reaches your goal"
-        onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
+      <MissingDensityRow
+        productId={product.id}
+        message="It tells how much of this reaches your goal"
       />
     )
   }

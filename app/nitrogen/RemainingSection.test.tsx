@@ -42,7 +42,7 @@ describe('amount left to apply', () => {
   it('asks for the density of a liquid fertilizer', async () => {
     await renderNitrogenScreen([createSeasonGoal(), createProduct({ form: 'liquid', unit: 'gal' })])
 
-    expect(screen.getByText('This liquid needs a density')).toBeVisible()
+    expect(screen.getByRole('button', { name: /^Add the density/ })).toBeVisible()
   })
 
   it('asks for a fertilizer when the inventory has only a herbicide with nitrogen', async () => {
