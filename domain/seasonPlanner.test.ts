@@ -2,10 +2,10 @@ import * as fc from 'fast-check'
 
 import { addToDate, countDaysBetween } from './dates'
 import {
-  countFeedings,
-  countPossibleFeedings,
-  proposeFeedings,
-  suggestFeedingDates,
+  countRequiredApplications,
+  countPossibleApplications,
+  createProposal,
+  suggestProposalDates,
 } from './seasonPlanner'
 
 const RANGE = { startDate: '2027-09-11', endDate: '2027-12-31' }
@@ -15,64 +15,67 @@ it.each([
   [1, 1],
   [1.01, 2],
   [4.4 - 2.4, 2],
-])('divides %d lb N into %d feedings', (remainingLbPer1k, expectedCount) => {
-  expect(countFeedings(remainingLbPer1k)).toBe(expectedCount)
+])('divides %d lb N into %d applications', (remainingLbPer1k, expectedCount) => {
+  expect(countRequiredApplications(remainingLbPer1k)).toBe(expectedCount)
 })
 
-it('spaces equal feedings evenly from the first date to the last', () => {
-  expect(proposeFeedings(2.25, { firstDate: '2027-09-11', lastDate: '2027-11-10' })).toEqual({
+it('spaces equal applications evenly from the first date to the last', () => {
+  expect(createProposal(2.25, { firstDate: '2027-09-11', lastDate: '2027-11-10' })).toEqual({
     nLbPer1k: 0.75,
     dates: ['2027-09-11', '2027-10-11', '2027-11-10'],
   })
 })
 
-it('puts a single feeding on the first date', () => {
-  const { dates } = proposeFeedings(0.5, { firstDate: '2027-09-11', lastDate: '2027-11-10' })
+it('puts a single application on the first date', () => {
+  const { dates } = createProposal(0.5, { firstDate: '2027-09-11', lastDate: '2027-11-10' })
 
   expect(dates).toEqual(['2027-09-11'])
 })
 
-it('suggests starting four weeks after the previous feeding', () => {
+it('suggests starting four weeks after the previous application', () => {
   expect(
-    suggestFeedingDates(2, RANGE, { lastAppliedDate: '2027-09-04', plannedDates: [] }),
+    suggestProposalDates(2, RANGE, { lastAppliedDate: '2027-09-04', plannedDates: [] }),
   ).toEqual({
     firstDate: '2027-10-02',
     lastDate: '2027-10-30',
   })
 })
 
-it('suggests starting today when the previous feeding is older', () => {
+it('suggests starting today when the previous application is older', () => {
   expect(
-    suggestFeedingDates(2, RANGE, { lastAppliedDate: '2027-05-01', plannedDates: [] }).firstDate,
+    suggestProposalDates(2, RANGE, { lastAppliedDate: '2027-05-01', plannedDates: [] }).firstDate,
   ).toBe('2027-09-11')
 })
 
-it('suggests dates that keep 14 days from a planned feeding', () => {
-  const existingFeedings = { lastAppliedDate: '2027-09-04', plannedDates: ['2027-10-23'] }
+it('suggests dates that keep 14 days from a planned application', () => {
+  const existingDates = { lastAppliedDate: '2027-09-04', plannedDates: ['2027-10-23'] }
 
-  expect(suggestFeedingDates(2, RANGE, existingFeedings)).toEqual({
+  expect(suggestProposalDates(2, RANGE, existingDates)).toEqual({
     firstDate: '2027-10-09',
     lastDate: '2027-11-06',
   })
 })
 
-it('suggests dates inside the range and 14 days apart whenever the feedings fit', () => {
+it('suggests dates inside the range and 14 days apart whenever the applications fit', () => {
   const inputs = fc.record({
-    feedingCount: fc.integer({ min: 1, max: 10 }),
+    applicationCount: fc.integer({ min: 1, max: 10 }),
     dayCount: fc.integer({ min: 0, max: 365 }),
     previousOffset: fc.integer({ min: -100, max: 100 }),
   })
 
   fc.assert(
-    fc.property(inputs, ({ feedingCount, dayCount, previousOffset }) => {
+    fc.property(inputs, ({ applicationCount, dayCount, previousOffset }) => {
       const { startDate } = RANGE
       const range = { startDate, endDate: addToDate(startDate, dayCount, 'day') }
-      fc.pre(feedingCount <= countPossibleFeedings(range))
+      fc.pre(applicationCount <= countPossibleApplications(range))
       const lastAppliedDate = addToDate(startDate, previousOffset, 'day')
 
-      const { dates } = proposeFeedings(
-        feedingCount,
-        suggestFeedingDates(feedingCount, range, { lastAppliedDate, plannedDates: ['2027-10-23'] }),
+      const { dates } = createProposal(
+        applicationCount,
+        suggestProposalDates(applicationCount, range, {
+          lastAppliedDate,
+          plannedDates: ['2027-10-23'],
+        }),
       )
 
       const intervals = dates.slice(1).map((date, index) => countDaysBetween(dates[index], date))

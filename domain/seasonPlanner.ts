@@ -2,71 +2,71 @@ import { addToDate, countDaysBetween, type DateRange, type IsoDate } from './dat
 import { FLOAT_TOLERANCE } from './limits'
 import { HIGH_NITROGEN_RATE_LB_PER_1K } from './nitrogen'
 
-/** Feedings closer than this act as one heavy feeding. */
+/** Applications closer than this act as one heavy application. */
 export const MIN_INTERVAL_DAYS = 14
 const SUGGESTED_INTERVAL_DAYS = 28
 
-export interface FeedingDates {
+export interface ProposalDates {
   firstDate: IsoDate
   lastDate: IsoDate
 }
 
-export interface FeedingProposal {
-  /** The rate of each feeding, in lb N per 1,000 sq ft. */
+export interface Proposal {
+  /** The rate of each application, in lb N per 1,000 sq ft. */
   nLbPer1k: number
   dates: IsoDate[]
 }
 
-/** Returns the fewest feedings that apply `remainingLbPer1k` without a high rate. */
-export function countFeedings(remainingLbPer1k: number): number {
+/** Returns the fewest applications that apply `remainingLbPer1k` without a high rate. */
+export function countRequiredApplications(remainingLbPer1k: number): number {
   if (!(remainingLbPer1k > 0))
     throw new RangeError(`remainingLbPer1k must be greater than 0, received ${remainingLbPer1k}`)
   return Math.max(1, Math.ceil(remainingLbPer1k / HIGH_NITROGEN_RATE_LB_PER_1K - FLOAT_TOLERANCE))
 }
 
-/** Returns the earliest date of the last feeding that keeps `MIN_INTERVAL_DAYS` between all. */
-export function getEarliestLastDate(firstDate: IsoDate, feedingCount: number): IsoDate {
-  return addToDate(firstDate, (feedingCount - 1) * MIN_INTERVAL_DAYS, 'day')
+/** Returns the earliest date of the last application that keeps `MIN_INTERVAL_DAYS` between all. */
+export function getEarliestLastDate(firstDate: IsoDate, applicationCount: number): IsoDate {
+  return addToDate(firstDate, (applicationCount - 1) * MIN_INTERVAL_DAYS, 'day')
 }
 
-/** Returns how many feedings fit in `range` at `MIN_INTERVAL_DAYS`. */
-export function countPossibleFeedings({ startDate, endDate }: DateRange): number {
+/** Returns how many applications fit in `range` at `MIN_INTERVAL_DAYS`. */
+export function countPossibleApplications({ startDate, endDate }: DateRange): number {
   return Math.floor(countDaysBetween(startDate, endDate) / MIN_INTERVAL_DAYS) + 1
 }
 
-/** Returns `feedingCount` whole day offsets, evenly spaced from 0 to `spanDays`. */
-function listDayOffsets(feedingCount: number, spanDays: number): number[] {
-  const intervalDays = spanDays / Math.max(1, feedingCount - 1)
-  return Array.from({ length: feedingCount }, (_, index) => Math.round(index * intervalDays))
+/** Returns `applicationCount` whole day offsets, evenly spaced from 0 to `spanDays`. */
+function listDayOffsets(applicationCount: number, spanDays: number): number[] {
+  const intervalDays = spanDays / Math.max(1, applicationCount - 1)
+  return Array.from({ length: applicationCount }, (_, index) => Math.round(index * intervalDays))
 }
 
 function isShortInterval(dayCount: number): boolean {
   return Math.abs(dayCount) < MIN_INTERVAL_DAYS
 }
 
-/** Spaces equal feedings evenly from `firstDate` to `lastDate`. A single one is on `firstDate`. */
-export function proposeFeedings(
+/** Spaces equal applications evenly from `firstDate` to `lastDate`. A single one is on `firstDate`. */
+export function createProposal(
   remainingLbPer1k: number,
-  { firstDate, lastDate }: FeedingDates,
-): FeedingProposal {
-  const feedingCount = countFeedings(remainingLbPer1k)
-  const dayOffsets = listDayOffsets(feedingCount, countDaysBetween(firstDate, lastDate))
+  { firstDate, lastDate }: ProposalDates,
+): Proposal {
+  const applicationCount = countRequiredApplications(remainingLbPer1k)
+  const dayOffsets = listDayOffsets(applicationCount, countDaysBetween(firstDate, lastDate))
   return {
-    nLbPer1k: remainingLbPer1k / feedingCount,
+    nLbPer1k: remainingLbPer1k / applicationCount,
     dates: dayOffsets.map((dayOffset) => addToDate(firstDate, dayOffset, 'day')),
   }
 }
 
-/** The feedings that the season already has. */
-export interface ExistingFeedings {
+/** The dates of the applications and plans that the season already has. */
+export interface ExistingDates {
   lastAppliedDate?: IsoDate
   plannedDates: IsoDate[]
 }
 
-/** Returns the first existing feeding that is under `MIN_INTERVAL_DAYS` from one of `dates`. */
+/** Returns the first existing application that is under `MIN_INTERVAL_DAYS` from one of `dates`. */
 export function findConflictingDate(
   dates: readonly IsoDate[],
-  { lastAppliedDate, plannedDates }: ExistingFeedings,
+  { lastAppliedDate, plannedDates }: ExistingDates,
 ): IsoDate | undefined {
   return [lastAppliedDate, ...plannedDates].find(
     (existingDate) =>
@@ -75,29 +75,29 @@ export function findConflictingDate(
 }
 
 /**
- * Starts `SUGGESTED_INTERVAL_DAYS` after the last applied feeding, or later if that avoids the
+ * Starts `SUGGESTED_INTERVAL_DAYS` after the last applied application, or later if that avoids the
  * planned ones, and keeps that interval as far as `range` allows. The dates are valid whenever
- * `countPossibleFeedings(range) >= feedingCount`.
+ * `countPossibleApplications(range) >= applicationCount`.
  */
-export function suggestFeedingDates(
-  feedingCount: number,
+export function suggestProposalDates(
+  applicationCount: number,
   { startDate, endDate }: DateRange,
-  { lastAppliedDate, plannedDates }: ExistingFeedings,
-): FeedingDates {
+  { lastAppliedDate, plannedDates }: ExistingDates,
+): ProposalDates {
   // Offsets count days from `startDate`.
   const endOffset = countDaysBetween(startDate, endDate)
   const plannedOffsets = plannedDates.map((date) => countDaysBetween(startDate, date))
   const preferredOffset = lastAppliedDate
     ? countDaysBetween(startDate, lastAppliedDate) + SUGGESTED_INTERVAL_DAYS
     : 0
-  const maxOffset = endOffset - (feedingCount - 1) * MIN_INTERVAL_DAYS
+  const maxOffset = endOffset - (applicationCount - 1) * MIN_INTERVAL_DAYS
   const minOffset = Math.max(0, Math.min(preferredOffset, maxOffset))
 
   function getSpanDays(firstOffset: number): number {
-    return Math.min(endOffset - firstOffset, (feedingCount - 1) * SUGGESTED_INTERVAL_DAYS)
+    return Math.min(endOffset - firstOffset, (applicationCount - 1) * SUGGESTED_INTERVAL_DAYS)
   }
   function hasConflict(firstOffset: number): boolean {
-    return listDayOffsets(feedingCount, getSpanDays(firstOffset)).some((dayOffset) =>
+    return listDayOffsets(applicationCount, getSpanDays(firstOffset)).some((dayOffset) =>
       plannedOffsets.some((planned) => isShortInterval(firstOffset + dayOffset - planned)),
     )
   }

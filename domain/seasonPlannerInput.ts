@@ -8,18 +8,18 @@ import { findRecord } from './queries'
 import type { Product } from './records'
 import { isNitrogenFertilizer } from './remainingNitrogen'
 import {
-  countFeedings,
+  countRequiredApplications,
   getEarliestLastDate,
-  proposeFeedings,
-  type FeedingDates,
-  type FeedingProposal,
+  createProposal,
+  type ProposalDates,
+  type Proposal,
 } from './seasonPlanner'
 
-export interface PlannerInput extends FeedingDates {
+export interface PlannerInput extends ProposalDates {
   productId: string | null
 }
 
-export interface PlannerValues extends FeedingProposal {
+export interface PlannerValues extends Proposal {
   product: Product
 }
 
@@ -36,11 +36,11 @@ function getRangeMessage(date: IsoDate, { startDate, endDate }: DateRange): stri
 }
 
 function getIntervalMessage(
-  { firstDate, lastDate }: FeedingDates,
-  feedingCount: number,
+  { firstDate, lastDate }: ProposalDates,
+  applicationCount: number,
   range: DateRange,
 ): string | null {
-  const earliestLastDate = getEarliestLastDate(firstDate, feedingCount)
+  const earliestLastDate = getEarliestLastDate(firstDate, applicationCount)
   if (lastDate >= earliestLastDate) return null
   const advice =
     earliestLastDate > range.endDate
@@ -53,24 +53,24 @@ export function createPlannerSchema(
   database: Database,
   { remainingLbPer1k, range }: PlannerTarget,
 ): FieldSchema<PlannerValues, PlannerInput> {
-  const feedingCount = countFeedings(remainingLbPer1k)
+  const applicationCount = countRequiredApplications(remainingLbPer1k)
   return z.custom<PlannerInput>().transform((input, context) => {
     const product = findRecord(database, 'product', input.productId)
     const hasFertilizer = product !== undefined && isNitrogenFertilizer(product)
     const messages = {
       productId: hasFertilizer ? null : 'Choose a fertilizer that has nitrogen.',
       firstDate: getRangeMessage(input.firstDate, range),
-      // A single feeding has no last date.
+      // A single application has no last date.
       lastDate:
-        feedingCount === 1
+        applicationCount === 1
           ? null
           : (getRangeMessage(input.lastDate, range) ??
-            getIntervalMessage(input, feedingCount, range)),
+            getIntervalMessage(input, applicationCount, range)),
     }
 
     for (const [name, message] of Object.entries(messages)) {
       if (message) context.addIssue({ code: 'custom', path: [name], message })
     }
-    return hasFertilizer ? { product, ...proposeFeedings(remainingLbPer1k, input) } : z.NEVER
+    return hasFertilizer ? { product, ...createProposal(remainingLbPer1k, input) } : z.NEVER
   })
 }

@@ -12,7 +12,7 @@ async function openNitrogen(page, parameters = { scenario: 'enthusiast' }) {
   return chart
 }
 
-test('a tap on the chart shows the nearest feeding, and a second tap hides it', async ({
+test('a tap on the chart shows the nearest application, and a second tap hides it', async ({
   page,
 }) => {
   const chart = await openNitrogen(page)
@@ -25,7 +25,7 @@ test('a tap on the chart shows the nearest feeding, and a second tap hides it', 
   await expect(chart.getByText('Jul 3 · +0.20')).toBeHidden()
 })
 
-test('a horizontal drag moves the selection to a planned feeding', async ({ page }) => {
+test('a horizontal drag moves the selection to a planned application', async ({ page }) => {
   const chart = await openNitrogen(page)
   const { x, y, width } = await chart.boundingBox()
 
@@ -48,7 +48,7 @@ test('a vertical drag on the chart selects nothing', async ({ page }) => {
   await expect(chart).toHaveAttribute('aria-valuetext', 'No feeding selected')
 })
 
-test('deleting a feeding lowers the total until it is undone', async ({ page }) => {
+test('deleting an application lowers the total until it is undone', async ({ page }) => {
   const chart = await openNitrogen(page)
 
   await pressButton(page, /^Liquid 18-0-1, Jul 3/)
@@ -59,7 +59,7 @@ test('deleting a feeding lowers the total until it is undone', async ({ page }) 
   await expect(chart).toHaveAccessibleName(/2\.70 lb N/)
 })
 
-test('one density counts every uncounted feeding of a product', async ({ page }) => {
+test('one density counts every uncounted application of a product', async ({ page }) => {
   const chart = await openNitrogen(page, { scenario: 'extremes', today: '2028-08-10' })
 
   await pressButton(page, 'Add density')

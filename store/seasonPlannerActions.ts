@@ -9,16 +9,16 @@ export function isPlanInBatch(planId: string, batchId: string): boolean {
 }
 
 /** Plan ids derive from `batchId`, so repeating an interrupted save creates no duplicates. */
-export function saveProposedFeedings(
+export function saveProposal(
   store: AppStore,
   { product, nLbPer1k, dates }: PlannerValues,
   { batchId, propertyId }: { batchId: string; propertyId: string },
 ): Promise<void> {
   return saveRecords(
     store,
-    dates.map((date, feedingIndex) => ({
+    dates.map((date, dateIndex) => ({
       recordType: 'plan',
-      id: `${batchId}:${feedingIndex}`,
+      id: `${batchId}:${dateIndex}`,
       propertyId,
       productId: product.id,
       adHocProduct: copyAsAdHocProduct(product),

@@ -12,7 +12,11 @@ import { Text } from '@/components/ui/Text'
 import { formatCount } from '@/domain/labels'
 import { HIGH_NITROGEN_RATE_LB_PER_1K } from '@/domain/nitrogen'
 import { isNitrogenFertilizer } from '@/domain/remainingNitrogen'
-import { countFeedings, MIN_INTERVAL_DAYS, suggestFeedingDates } from '@/domain/seasonPlanner'
+import {
+  countRequiredApplications,
+  MIN_INTERVAL_DAYS,
+  suggestProposalDates,
+} from '@/domain/seasonPlanner'
 import {
   createPlannerSchema,
   type PlannerInput,
@@ -22,7 +26,7 @@ import {
 import { useAppStore, useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
-import { saveProposedFeedings } from '@/store/seasonPlannerActions'
+import { saveProposal } from '@/store/seasonPlannerActions'
 
 import { ProposalReview } from './ProposalReview'
 import { ProposalWarnings } from './ProposalWarnings'
@@ -43,9 +47,9 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
   const store = useAppStore()
   const formatter = useFormatter()
   const property = useSelectedProperty()
-  const feedingCount = countFeedings(target.remainingLbPer1k)
+  const applicationCount = countRequiredApplications(target.remainingLbPer1k)
   const [suggestedDates] = useState(() =>
-    suggestFeedingDates(feedingCount, target.range, baseline.existingFeedings),
+    suggestProposalDates(applicationCount, target.range, baseline.existingDates),
   )
 
   const schema = createPlannerSchema(useDatabase(), target)
@@ -66,7 +70,7 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
   }
 
   async function savePlans(values: PlannerValues): Promise<SaveResult> {
-    await saveProposedFeedings(store, values, { batchId, propertyId: property.id })
+    await saveProposal(store, values, { batchId, propertyId: property.id })
     return { message: `${formatCount(values.dates.length, 'feeding')} planned` }
   }
 
@@ -76,7 +80,7 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
       title={PLANNER_TITLE}
       subtitle={property.name}
       form={form}
-      saveLabel={`Save ${formatCount(feedingCount, 'plan')}`}
+      saveLabel={`Save ${formatCount(applicationCount, 'plan')}`}
       onSave={savePlans}
     >
       <RemainingNitrogenCard baseline={baseline} remainingLbPer1k={target.remainingLbPer1k} />
@@ -91,12 +95,12 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
         />
         <Grid>
           <DateInput
-            label={feedingCount === 1 ? 'Date' : 'First feeding'}
+            label={applicationCount === 1 ? 'Date' : 'First feeding'}
             value={input.firstDate}
             error={errors?.firstDate?.[0]}
             onChange={(date) => setField('firstDate', date)}
           />
-          {feedingCount > 1 && (
+          {applicationCount > 1 && (
             <DateInput
               label="Last feeding"
               value={input.lastDate}
@@ -112,7 +116,7 @@ export function PlannerForm(props: PlannerFormProps): ReactNode {
       </Card>
       {proposal && (
         <>
-          <ProposalWarnings proposal={proposal} existingFeedings={baseline.existingFeedings} />
+          <ProposalWarnings proposal={proposal} existingDates={baseline.existingDates} />
           <ProposalReview proposal={proposal} />
         </>
       )}

@@ -5,24 +5,20 @@ import { MissingDensityRow } from '@/components/MissingDensityRow'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { formatDate } from '@/domain/dateFormat'
 import { isDensityMissing } from '@/domain/products'
-import {
-  findConflictingDate,
-  MIN_INTERVAL_DAYS,
-  type ExistingFeedings,
-} from '@/domain/seasonPlanner'
+import { findConflictingDate, MIN_INTERVAL_DAYS, type ExistingDates } from '@/domain/seasonPlanner'
 import type { PlannerValues } from '@/domain/seasonPlannerInput'
 import { useToday } from '@/hooks/useAppStore'
 
 interface ProposalWarningsProps {
   proposal: PlannerValues
-  existingFeedings: ExistingFeedings
+  existingDates: ExistingDates
 }
 
 /** Neither warning blocks the save. */
-export function ProposalWarnings({ proposal, existingFeedings }: ProposalWarningsProps): ReactNode {
+export function ProposalWarnings({ proposal, existingDates }: ProposalWarningsProps): ReactNode {
   const today = useToday()
   const { product, dates } = proposal
-  const conflictingDate = findConflictingDate(dates, existingFeedings)
+  const conflictingDate = findConflictingDate(dates, existingDates)
 
   return (
     <>

@@ -6,7 +6,7 @@ import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { BRAND_COLORS } from '@/constants/colors'
 import { formatCount, joinDetails } from '@/domain/labels'
-import { countFeedings } from '@/domain/seasonPlanner'
+import { countRequiredApplications } from '@/domain/seasonPlanner'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -23,9 +23,9 @@ export function RemainingNitrogenCard(props: RemainingNitrogenCardProps): ReactN
   const { colors } = useTheme()
   const formatter = useFormatter()
   const goalLbPer1k = projectedLbPer1k + remainingLbPer1k
-  const feedingCount = countFeedings(remainingLbPer1k)
-  const feedingSegments = Array.from({ length: feedingCount }, () => ({
-    value: remainingLbPer1k / feedingCount,
+  const applicationCount = countRequiredApplications(remainingLbPer1k)
+  const proposalSegments = Array.from({ length: applicationCount }, () => ({
+    value: remainingLbPer1k / applicationCount,
     fill: BRAND_COLORS.lime,
   }))
 
@@ -36,7 +36,7 @@ export function RemainingNitrogenCard(props: RemainingNitrogenCardProps): ReactN
         unit={formatter.measures.nitrogenRate.label}
       />
       <ProgressBar
-        segments={[{ value: projectedLbPer1k, fill: colors.onBrandSecondary }, ...feedingSegments]}
+        segments={[{ value: projectedLbPer1k, fill: colors.onBrandSecondary }, ...proposalSegments]}
         maxValue={goalLbPer1k}
         trackColor={BRAND_COLORS.track}
       />

@@ -10,7 +10,11 @@ import { Screen } from '@/components/ui/Screen'
 import { formatDate } from '@/domain/dateFormat'
 import { findRecord } from '@/domain/queries'
 import { findDefaultFertilizer } from '@/domain/remainingNitrogen'
-import { countFeedings, countPossibleFeedings, MIN_INTERVAL_DAYS } from '@/domain/seasonPlanner'
+import {
+  countRequiredApplications,
+  countPossibleApplications,
+  MIN_INTERVAL_DAYS,
+} from '@/domain/seasonPlanner'
 import { useDatabase, useNewRecordId, useServices, useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -68,14 +72,14 @@ export function SeasonPlannerScreen({
 
   const { remainingLbPer1k } = projectedProgress
   const range = { startDate: today, endDate: season.endDate }
-  const feedingCount = countFeedings(remainingLbPer1k)
-  if (feedingCount > countPossibleFeedings(range)) {
+  const applicationCount = countRequiredApplications(remainingLbPer1k)
+  if (applicationCount > countPossibleApplications(range)) {
     return (
       <PlannerNotice
         icon={CalendarX}
         tone="warning"
         title="Not enough season left"
-        message={`The last ${formatter.formatNitrogen(remainingLbPer1k)} ${unitLabel} takes ${feedingCount} feedings at least ${MIN_INTERVAL_DAYS} days apart, and the season ends on ${formatDate(season.endDate, today)}.`}
+        message={`The last ${formatter.formatNitrogen(remainingLbPer1k)} ${unitLabel} takes ${applicationCount} feedings at least ${MIN_INTERVAL_DAYS} days apart, and the season ends on ${formatDate(season.endDate, today)}.`}
         action={{ label: 'Edit goal', onPress: openGoalForm }}
       />
     )

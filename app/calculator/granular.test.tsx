@@ -75,7 +75,7 @@ it('gives the nitrogen rate of a product rate', async () => {
   expect(screen.getByText('0.72')).toBeVisible()
 })
 
-it('counts the bags to buy beyond the stock', async () => {
+it('counts the packages to buy beyond the stock', async () => {
   await openCalculator([createProduct(), createRestock({ quantity: 20 })])
   await selectProduct()
 
@@ -95,7 +95,7 @@ it('gives the 720 m² that Landscape Ontario publishes for 18 kg of 20% N at 5 g
   expect(screen.getByText(/One bag covers 720 m²/)).toBeVisible()
 })
 
-it('follows the area of the selected lawn', async () => {
+it('follows the area of the selected property', async () => {
   await openCalculator([createProperty({ id: 'property-2', name: 'Side', areaSqFt: 1800 })])
   await fillField('Area', '250')
 

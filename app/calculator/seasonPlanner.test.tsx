@@ -33,7 +33,7 @@ it('shows the proposal without saving it', async () => {
   expect(await readStoredPlans(services)).toEqual([])
 })
 
-it('saves evenly spaced feedings that reach the goal', async () => {
+it('saves evenly spaced applications that reach the goal', async () => {
   const services = await openPlanner()
   await pickDate(services, '2027-11-10', 'Last feeding')
 
@@ -80,7 +80,7 @@ it.each([
   expect(await readStoredPlans(services)).toEqual([])
 })
 
-it('warns about a date close to a planned feeding', async () => {
+it('warns about a date close to a planned application', async () => {
   const services = await openPlanner({
     records: [createProduct(), createPlan({ date: '2027-10-02', targetRate: 1.5 })],
   })
@@ -105,7 +105,7 @@ it('says that the amounts of a liquid need its density', async () => {
 describe('late in the season', () => {
   const openLatePlanner = () => openPlanner({ today: '2027-12-20' })
 
-  it('says that the feedings do not fit', async () => {
+  it('says that the applications do not fit', async () => {
     await openLatePlanner()
 
     expect(screen.getByText('Not enough season left')).toBeVisible()

@@ -1,5 +1,5 @@
 import { getGoalProgress, type GoalProgress } from '@/domain/goals'
-import type { ExistingFeedings } from '@/domain/seasonPlanner'
+import type { ExistingDates } from '@/domain/seasonPlanner'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
@@ -7,7 +7,7 @@ import { isPlanInBatch } from '@/store/seasonPlannerActions'
 
 export interface PlannerBaseline extends SeasonSummary {
   plannedLbPer1k: number
-  existingFeedings: ExistingFeedings
+  existingDates: ExistingDates
   /** Progress of the applied and planned nitrogen together. */
   projectedProgress: GoalProgress
 }
@@ -28,7 +28,7 @@ export function usePlannerBaseline(batchId: string): PlannerBaseline {
     plannedContributions,
     plannedLbPer1k,
     projectedLbPer1k,
-    existingFeedings: {
+    existingDates: {
       lastAppliedDate: summary.contributions.at(-1)?.application.date,
       plannedDates: plannedContributions.map(({ plan }) => plan.date),
     },

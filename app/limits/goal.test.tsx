@@ -49,7 +49,7 @@ it('does not use the published range as a default', async () => {
   expect(screen.getByText('Enter your goal for the season.')).toBeVisible()
 })
 
-it('leads to the lawn form when the grass type is unknown', async () => {
+it('leads to the property form when the grass type is unknown', async () => {
   await openGoalForm([createProperty()])
 
   await pressButton('Choose grass type')

@@ -29,7 +29,7 @@ async function saveDensities(textByProductName) {
   await pressButton('Save and count')
 }
 
-it('lists each uncounted feeding', async () => {
+it('lists each uncounted application', async () => {
   await renderNitrogenScreen([...INVENTORY_RECORDS, AD_HOC_APPLICATION])
 
   expect(screen.getAllByRole('button', { name: /, Not counted, / })).toHaveLength(2)
@@ -85,7 +85,7 @@ it('keeps the typed density when the write fails', async () => {
   expect(screen.getByLabelText('Density of Liquid')).toHaveDisplayValue('10')
 })
 
-it('stays open when the write of the product fails after that of its feedings', async () => {
+it('stays open when the write of the product fails after that of its applications', async () => {
   const { storage } = await openDensitySheet(INVENTORY_RECORDS)
   storage.remainingWriteCount = 1
 

@@ -91,7 +91,7 @@ describe('figures', () => {
     ).toBeVisible()
   })
 
-  it('shows no total while every feeding is uncounted', async () => {
+  it('shows no total while every application is uncounted', async () => {
     await renderNitrogenScreen([createUncountedApplication()])
 
     expect(screen.getByText('No total until a density is added')).toBeVisible()
@@ -115,11 +115,11 @@ describe('figures', () => {
   })
 })
 
-describe('feedings', () => {
+describe('applications', () => {
   const ROW_LABEL = /^Turf food 24-0-6, Sep 11/
   const application = createApplication({ amount: 10.4 })
 
-  it('shows both rates of a partial-area feeding', async () => {
+  it('shows both rates of a partial-area application', async () => {
     await renderNitrogenScreen([createApplication({ amount: 10, areaSqFt: 2500 })])
 
     expect(screen.getByRole('button', { name: ROW_LABEL })).toHaveTextContent(
@@ -127,7 +127,7 @@ describe('feedings', () => {
     )
   })
 
-  it('shows the arithmetic of a feeding', async () => {
+  it('shows the arithmetic of an application', async () => {
     await renderNitrogenScreen([application])
 
     await pressButton(ROW_LABEL)
@@ -135,7 +135,7 @@ describe('feedings', () => {
     expect(screen.getByText('10.4 lb × 24% ÷ 5 thousand sq ft = 0.50')).toBeVisible()
   })
 
-  it('opens a feeding for editing', async () => {
+  it('opens an application for editing', async () => {
     await renderNitrogenScreen([application])
     await pressButton(ROW_LABEL)
 
@@ -144,7 +144,7 @@ describe('feedings', () => {
     expect(screen.getByLabelText('Amount used')).toHaveDisplayValue('10.4')
   })
 
-  it('deletes a feeding', async () => {
+  it('deletes an application', async () => {
     await renderNitrogenScreen([application])
     await pressButton(ROW_LABEL)
 
@@ -153,7 +153,7 @@ describe('feedings', () => {
     expect(screen.getByText('No feedings yet this season')).toBeVisible()
   })
 
-  it('restores a deleted feeding on undo', async () => {
+  it('restores a deleted application on undo', async () => {
     await renderNitrogenScreen([application])
     await pressButton(ROW_LABEL)
     await pressButton('Delete feeding')
@@ -163,7 +163,7 @@ describe('feedings', () => {
     expect(screen.getByRole('button', { name: ROW_LABEL })).toBeVisible()
   })
 
-  it('lists 6 of 60 feedings until all are requested', async () => {
+  it('lists 6 of 60 applications until all are requested', async () => {
     await renderNitrogenScreen(Array.from({ length: 60 }, () => createApplication()))
     expect(screen.getAllByLabelText(ROW_LABEL)).toHaveLength(6)
 

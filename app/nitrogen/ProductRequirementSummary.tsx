@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import type { Product } from '@/domain/records'
 import { calculateProductRequirement } from '@/domain/remainingNitrogen'
-import { countFeedings } from '@/domain/seasonPlanner'
+import { countRequiredApplications } from '@/domain/seasonPlanner'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -39,7 +39,7 @@ export function ProductRequirementSummary({
   }
 
   const { requiredAmount, shortfallAmount } = requirement
-  const applicationCount = countFeedings(remainingLbPer1k)
+  const applicationCount = countRequiredApplications(remainingLbPer1k)
   return (
     <Column accessible gap="xs">
       <Row justify="space-between" isWrapping>

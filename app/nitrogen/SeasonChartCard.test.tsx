@@ -30,7 +30,7 @@ it('has a spoken summary of every series', async () => {
   )
 })
 
-it('has a spoken summary without feedings and without a goal', async () => {
+it('has a spoken summary without applications and without a goal', async () => {
   await renderNitrogenScreen([])
 
   expect(getChart()).toHaveAccessibleName('Nitrogen chart for 2027. No nitrogen counted. No goal.')
