@@ -5,6 +5,7 @@ import { toAreaInput, toDecimalInput, type AreaInput, type DecimalInput } from '
 import type { Formatter } from './formatter'
 import type { UnitSystem } from './measures'
 import { getEnteredQuantity, type ApplicationPrefill } from './prefill'
+import { getDefaultUnit } from './products'
 import { findRecord, getProductApplications } from './queries'
 import {
   getApplicationName,
@@ -46,15 +47,6 @@ export interface ApplicationInput extends ProductInput {
   quantity: DecimalInput
   unit: Unit
   note: string
-}
-
-const DEFAULT_UNITS: Record<UnitSystem, Record<ProductForm, Unit>> = {
-  us: { granular: 'lb', liquid: 'fl_oz' },
-  metric: { granular: 'kg', liquid: 'ml' },
-}
-
-export function getDefaultUnit(form: ProductForm, unitSystem: UnitSystem): Unit {
-  return DEFAULT_UNITS[unitSystem][form]
 }
 
 export function isSprayed(input: Pick<ProductInput, 'productForm' | 'isMixedWithWater'>): boolean {

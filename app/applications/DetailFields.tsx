@@ -1,40 +1,19 @@
 import type { ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 
-import { DecimalField, NumberInput } from '@/components/form/DecimalField'
+import { CarrierField } from '@/components/applicationFields/CarrierField'
+import { NumberInput } from '@/components/form/DecimalField'
 import { SwitchField } from '@/components/form/SwitchField'
 import { NoteField, TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { RowGroup } from '@/components/ui/RowGroup'
 import { calculateApplicationCost } from '@/domain/applicationDraft'
 import { isSprayed } from '@/domain/applicationInput'
-import { calculateTotalForArea } from '@/domain/calculator'
-import { readArea, readDecimal } from '@/domain/fieldSchemas'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import type { FormPartProps } from './useApplicationForm'
 import { useUsage } from './useLiveValues'
-
-function CarrierField({ form: { control } }: FormPartProps): ReactNode {
-  const formatter = useFormatter()
-  const [carrier, area] = useWatch({ control, name: ['carrierGalPer1k', 'area'] })
-  const measure = formatter.measures.carrier
-  const waterGal = calculateTotalForArea(
-    readDecimal(carrier, formatter, measure) ?? 0,
-    readArea(area, formatter) ?? 0,
-  )
-  return (
-    <DecimalField
-      control={control}
-      name="carrierGalPer1k"
-      label="Carrier water"
-      measure={measure}
-      placeholder="Optional"
-      hint={waterGal > 0 ? `${formatter.formatMeasure(waterGal, 'water')} in all` : undefined}
-    />
-  )
-}
 
 /** A stored cost follows the amount at its unit price until the user types another. */
 function CostField({ form, target }: FormPartProps): ReactNode {
@@ -83,7 +62,7 @@ export function DetailFields(props: FormPartProps): ReactNode {
       <Card>
         {isAdHoc && <CostField {...props} />}
         {hasCarrier ? (
-          <CarrierField {...props} />
+          <CarrierField />
         ) : (
           <TextField
             control={control}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
+import { useIsNitrogenSource } from '@/components/applicationFields/useIsNitrogenSource'
 import { SummaryBar } from '@/components/ui/SummaryBar'
 import { Text } from '@/components/ui/Text'
 import { previewCap, previewNitrogen } from '@/domain/applicationPreview'
@@ -10,13 +11,13 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { SeasonChange } from './NitrogenPreviewCard'
 import { formatNitrogenRate, formatUsageRate } from './previewText'
 import type { FormPartProps } from './useApplicationForm'
-import { useIsNitrogenSource, useSeasonBaseline, useUsage } from './useLiveValues'
+import { useSeasonBaseline, useUsage } from './useLiveValues'
 
 function CompactPreview(props: FormPartProps): ReactNode {
   const formatter = useFormatter()
   const baseline = useSeasonBaseline(props)
   const usage = useUsage(props.form)
-  const isNitrogenSource = useIsNitrogenSource(props.form)
+  const isNitrogenSource = useIsNitrogenSource()
   const capPreview = previewCap(baseline, usage)
   const { nitrogenRate, productRate } = formatter.measures
   const formatRate = isNitrogenSource ? formatNitrogenRate : formatUsageRate

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { useIsNitrogenSource } from '@/components/applicationFields/useIsNitrogenSource'
 import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Column, Row } from '@/components/ui/Layout'
@@ -14,7 +15,7 @@ import { CapBar } from './CapBar'
 import { NitrogenPreviewCard } from './NitrogenPreviewCard'
 import { describeCapTotal, describeSeason, formatUsageRate } from './previewText'
 import type { FormPartProps } from './useApplicationForm'
-import { useIsNitrogenSource, useSeasonBaseline, useUsage } from './useLiveValues'
+import { useSeasonBaseline, useUsage } from './useLiveValues'
 
 function ProductRateCard({ usage }: { usage: Usage | null }): ReactNode {
   const formatter = useFormatter()
@@ -60,7 +61,7 @@ function CapCard({
 export function PreviewSection(props: FormPartProps): ReactNode {
   const baseline = useSeasonBaseline(props)
   const usage = useUsage(props.form)
-  const isNitrogenSource = useIsNitrogenSource(props.form)
+  const isNitrogenSource = useIsNitrogenSource()
   return (
     <>
       {isNitrogenSource ? (

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useEffect } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 
+import { useErrorRevalidation } from '@/components/form/useErrorRevalidation'
 import type { ApplicationTarget } from '@/domain/applicationDraft'
 import type { ApplicationInput } from '@/domain/applicationInput'
 import { createApplicationSchema, type ApplicationValues } from '@/domain/applicationValidation'
@@ -19,27 +19,11 @@ export interface FormPartProps {
 export function useApplicationForm(defaultValues: ApplicationInput): ApplicationForm {
   const formatter = useFormatter()
   const today = useToday()
-  const form: ApplicationForm = useForm<ApplicationInput, unknown, ApplicationValues>({
+  const form = useForm<ApplicationInput, unknown, ApplicationValues>({
     defaultValues,
     resolver: (input, context, options) =>
       zodResolver(createApplicationSchema(input, { formatter, today }))(input, context, options),
   })
-
-  // One field can resolve the error of another, such as a density for a target N.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ errors = {} }) {
-          if (Object.keys(errors).length > 0) void form.trigger()
-        },
-      }),
-    [form],
-  )
+  useErrorRevalidation(form)
   return form
-}
-
-/** Changes several fields as one edit by the user. */
-export function updateFields(form: ApplicationForm, change: Partial<ApplicationInput>): void {
-  form.setValues(change, { shouldDirty: true })
 }

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form'
 
 import { getSeasonBaseline, type SeasonBaseline } from '@/domain/applicationPreview'
 import { readUsage, type Usage } from '@/domain/applicationUsage'
-import { readDecimal } from '@/domain/fieldSchemas'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -28,14 +27,4 @@ export function useSeasonBaseline({ form, target }: FormPartProps): SeasonBaseli
     () => getSeasonBaseline(database, target, { date, productId }),
     [database, target, date, productId],
   )
-}
-
-/** True for a product with nitrogen, and for a fertilizer whose analysis is still to come. */
-export function useIsNitrogenSource({ control }: ApplicationForm): boolean {
-  const formatter = useFormatter()
-  const [type, productId, nPct] = useWatch({
-    control,
-    name: ['type', 'productId', 'analysis.nPct'],
-  })
-  return !!readDecimal(nPct, formatter) || (type === 'fertilizer' && productId === null)
 }

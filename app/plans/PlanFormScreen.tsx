@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react'
+import { FormProvider } from 'react-hook-form'
 
 import { FormScreen } from '@/components/form/FormScreen'
 import { NoteField } from '@/components/form/TextField'
@@ -50,26 +51,28 @@ export function PlanFormScreen({ route: { params } }: ScreenProps<'PlanForm'>): 
   }
 
   return (
-    <FormScreen
-      title={original ? 'Edit plan' : 'New plan'}
-      subtitle={property.name}
-      form={form}
-      saveLabel="Save plan"
-      onSave={saveValues}
-      deleteAction={
-        original && {
-          label: 'Delete plan',
-          onDelete: () => deleteWithUndo(original, 'Plan deleted'),
+    <FormProvider {...form}>
+      <FormScreen
+        title={original ? 'Edit plan' : 'New plan'}
+        subtitle={property.name}
+        form={form}
+        saveLabel="Save plan"
+        onSave={saveValues}
+        deleteAction={
+          original && {
+            label: 'Delete plan',
+            onDelete: () => deleteWithUndo(original, 'Plan deleted'),
+          }
         }
-      }
-      pinnedContent={<PinnedAmount form={form} target={target} />}
-    >
-      <PlanFields form={form} target={target} />
-      <PlanPreview form={form} target={target} />
-      <ScheduleFields form={form} target={target} />
-      <Card>
-        <NoteField control={form.control} name="note" />
-      </Card>
-    </FormScreen>
+        pinnedContent={<PinnedAmount form={form} target={target} />}
+      >
+        <PlanFields form={form} target={target} />
+        <PlanPreview form={form} target={target} />
+        <ScheduleFields form={form} target={target} />
+        <Card>
+          <NoteField control={form.control} name="note" />
+        </Card>
+      </FormScreen>
+    </FormProvider>
   )
 }

@@ -12,8 +12,6 @@ import {
 } from '@/domain/planValidation'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import type { ApplicationForm } from '../applications/useApplicationForm'
-
 export type PlanForm = UseFormReturn<PlanFormInput, unknown, PlanValues>
 
 export interface PlanFormPartProps {
@@ -30,14 +28,6 @@ export function usePlanForm(defaultValues: PlanFormInput): PlanForm {
   })
   useErrorRevalidation(form)
   return form
-}
-
-/**
- * Lets the application form's fields edit a plan. `PlanFormInput` extends `ApplicationInput` and
- * those fields never submit, but `UseFormReturn` is invariant in its values.
- */
-export function toApplicationForm(form: PlanForm): ApplicationForm {
-  return form as unknown as ApplicationForm
 }
 
 /** Re-renders the caller on every keystroke. */

@@ -1,6 +1,5 @@
 import {
   createEmptyProductInput,
-  getDefaultUnit,
   toInventoryProductInput,
   toStoredProductInput,
   type ApplicationInput,
@@ -8,37 +7,40 @@ import {
 } from '@/domain/applicationInput'
 import { listAvailableUnits } from '@/domain/applicationUsage'
 import { isBlank } from '@/domain/fieldSchemas'
-import type { Product, ProductForm } from '@/domain/records'
+import { getDefaultUnit } from '@/domain/products'
+import type { Application, Product, ProductForm } from '@/domain/records'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { updateFields, type FormPartProps } from './useApplicationForm'
+import { useApplicationFields } from './useApplicationFields'
 
-interface ProductSelection {
+export interface ProductSelection {
   selectProduct(product: Product): void
   selectAdHocProduct(): void
   selectAdHocForm(productForm: ProductForm): void
 }
 
-export function useProductSelection({ form, target }: FormPartProps): ProductSelection {
+/** Selecting the product of `original` restores the values stored on `original`. */
+export function useProductSelection(original?: Application): ProductSelection {
+  const { getValues, updateFields } = useApplicationFields()
   const store = useAppStore()
   const formatter = useFormatter()
 
   /** A quantity that is already entered keeps its unit when the new product allows it. */
   function replaceProduct(productInput: ProductInput & Partial<ApplicationInput>): void {
-    const { quantity, unit } = form.getValues()
+    const { quantity, unit } = getValues()
     const isUnitKept =
       !isBlank(quantity) && listAvailableUnits(productInput, formatter).includes(unit)
-    updateFields(form, { ...productInput, unit: isUnitKept ? unit : productInput.productUnit })
+    updateFields({ ...productInput, unit: isUnitKept ? unit : productInput.productUnit })
   }
 
   function selectProduct(product: Product): void {
-    const { productId, type, carrierGalPer1k } = form.getValues()
+    const { productId, type, carrierGalPer1k } = getValues()
     if (product.id === productId) return
     const { database } = store.getState()
     const productInput =
-      target.original?.productId === product.id
-        ? toStoredProductInput(database, target.original)
+      original?.productId === product.id
+        ? toStoredProductInput(database, original)
         : toInventoryProductInput(database, product)
     const isCarrierKept = productId === null && !isBlank(carrierGalPer1k)
     replaceProduct({
@@ -49,16 +51,16 @@ export function useProductSelection({ form, target }: FormPartProps): ProductSel
   }
 
   function selectAdHocProduct(): void {
-    const { productId, productForm, productUnit } = form.getValues()
-    if (productId === null) updateFields(form, { isAdHoc: true })
+    const { productId, productForm, productUnit } = getValues()
+    if (productId === null) updateFields({ isAdHoc: true })
     else replaceProduct({ ...createEmptyProductInput(productForm, productUnit), isAdHoc: true })
   }
 
   function selectAdHocForm(productForm: ProductForm): void {
-    if (productForm === form.getValues('productForm')) return
+    if (productForm === getValues('productForm')) return
     const unit = getDefaultUnit(productForm, formatter.unitSystem)
-    const analysis = { ...form.getValues('analysis'), densityLbPerGal: '' }
-    updateFields(form, { productForm, productUnit: unit, unit, analysis })
+    const analysis = { ...getValues('analysis'), densityLbPerGal: '' }
+    updateFields({ productForm, productUnit: unit, unit, analysis })
   }
 
   return { selectProduct, selectAdHocProduct, selectAdHocForm }

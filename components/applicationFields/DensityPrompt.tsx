@@ -2,15 +2,16 @@ import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { DecimalField } from '@/components/form/DecimalField'
-import { AlertRow } from '@/components/ui/AlertRow'
+import { DecimalField } from '../form/DecimalField'
+import { AlertRow } from '../ui/AlertRow'
 import { getDimension } from '@/domain/units'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import type { FormPartProps } from './useApplicationForm'
+import { useApplicationFields } from './useApplicationFields'
 
 /** Asks for the density of an inventory liquid with nitrogen. Leaving it blank still saves. */
-export function DensityPrompt({ form: { control } }: FormPartProps): ReactNode {
+export function DensityPrompt(): ReactNode {
+  const { control } = useApplicationFields()
   const { measures } = useFormatter()
   const [analysis, productUnit] = useWatch({ control, name: ['analysis', 'productUnit'] })
   const hasStoredDensity = typeof analysis.densityLbPerGal === 'number'

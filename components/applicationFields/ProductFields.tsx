@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 
-import { ProductPicker } from '@/components/form/ProductPicker'
+import { ProductPicker } from '../form/ProductPicker'
+import type { Application } from '@/domain/records'
 
 import { AdHocFields } from './AdHocFields'
 import { DensityPrompt } from './DensityPrompt'
-import type { FormPartProps } from './useApplicationForm'
+import { useApplicationFields } from './useApplicationFields'
 import { useProductSelection } from './useProductSelection'
 
 const AD_HOC_TITLE = 'One-off product'
 
-export function ProductFields(props: FormPartProps): ReactNode {
-  const { control, getValues } = props.form
+/** `original` is the stored application when the form edits one. */
+export function ProductFields({ original }: { original?: Application }): ReactNode {
+  const { control, getValues } = useApplicationFields()
   const { field, fieldState } = useController({ control, name: 'productId' })
   const [type, isAdHoc] = useWatch({ control, name: ['type', 'isAdHoc'] })
-  const { selectProduct, selectAdHocProduct } = useProductSelection(props)
+  const selection = useProductSelection(original)
   const storedName = field.value === null ? null : getValues('productName')
 
   return (
@@ -24,14 +26,14 @@ export function ProductFields(props: FormPartProps): ReactNode {
         preferredKind={type}
         fallbackText={isAdHoc ? AD_HOC_TITLE : storedName}
         error={fieldState.error?.message}
-        onChange={selectProduct}
+        onChange={selection.selectProduct}
         alternative={{
           title: AD_HOC_TITLE,
-          subtitle: 'For this entry only, with no stock or cap',
-          onSelect: selectAdHocProduct,
+          subtitle: 'Not in your inventory, so no stock or cap',
+          onSelect: selection.selectAdHocProduct,
         }}
       />
-      {isAdHoc ? <AdHocFields {...props} /> : <DensityPrompt {...props} />}
+      {isAdHoc ? <AdHocFields selection={selection} /> : <DensityPrompt />}
     </>
   )
 }

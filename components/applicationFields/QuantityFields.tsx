@@ -1,20 +1,21 @@
-import type { ReactNode } from 'react'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { DecimalField } from '@/components/form/DecimalField'
-import { toUnitOptions, UnitButton } from '@/components/form/UnitButton'
-import { SegmentedControl } from '@/components/ui/SegmentedControl'
+import { DecimalField } from '../form/DecimalField'
+import { toUnitOptions, UnitButton } from '../form/UnitButton'
+import { SegmentedControl } from '../ui/SegmentedControl'
 import {
   getQuantityMeasure,
   listAvailableUnits,
   readUsage,
   toQuantityInput,
 } from '@/domain/applicationUsage'
+import { isBlank } from '@/domain/fieldSchemas'
 import { QUANTITY_MODES, type QuantityMode } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { updateFields, type FormPartProps } from './useApplicationForm'
-import { useIsNitrogenSource } from './useLiveValues'
+import { useApplicationFields } from './useApplicationFields'
+import { useIsNitrogenSource } from './useIsNitrogenSource'
 
 const MODE_LABELS: Record<QuantityMode, string> = {
   amount: 'Amount',
@@ -22,10 +23,11 @@ const MODE_LABELS: Record<QuantityMode, string> = {
   targetN: 'Target N',
 }
 
-function QuantityUnitButton({ form }: Pick<FormPartProps, 'form'>): ReactNode {
+function QuantityUnitButton(): ReactNode {
+  const { control, updateFields } = useApplicationFields()
   const formatter = useFormatter()
   const [unit, productUnit, analysis] = useWatch({
-    control: form.control,
+    control,
     name: ['unit', 'productUnit', 'analysis'],
   })
   // The current unit stays listed after the density that allowed it is cleared.
@@ -35,27 +37,37 @@ function QuantityUnitButton({ form }: Pick<FormPartProps, 'form'>): ReactNode {
       title="Unit"
       options={toUnitOptions([...units])}
       value={unit}
-      onChange={(nextUnit) => updateFields(form, { unit: nextUnit })}
+      onChange={(nextUnit) => updateFields({ unit: nextUnit })}
     />
   )
 }
 
-export function QuantityFields({ form }: Pick<FormPartProps, 'form'>): ReactNode {
+export function QuantityFields({ amountLabel }: { amountLabel: string }): ReactNode {
+  const { control, getValues, updateFields } = useApplicationFields()
   const formatter = useFormatter()
-  const quantityMode = useWatch({ control: form.control, name: 'quantityMode' })
-  const hasTargetN = useIsNitrogenSource(form) || quantityMode === 'targetN'
+  const quantityMode = useWatch({ control, name: 'quantityMode' })
+  const isNitrogenSource = useIsNitrogenSource()
+  const hasTargetN = isNitrogenSource || quantityMode === 'targetN'
   const modes = QUANTITY_MODES.filter((mode) => hasTargetN || mode !== 'targetN')
   const { productRate, nitrogenRate } = formatter.measures
   const fieldLabels: Record<QuantityMode, string> = {
-    amount: 'Amount used',
+    amount: amountLabel,
     productRate: `Rate per ${productRate.label}`,
     targetN: 'Target nitrogen',
   }
 
+  const replaceBlankTargetN = useEffectEvent(() => {
+    if (quantityMode === 'targetN' && isBlank(getValues('quantity')))
+      updateFields({ quantityMode: 'productRate' })
+  })
+  useEffect(() => {
+    if (!isNitrogenSource) replaceBlankTargetN()
+  }, [isNitrogenSource])
+
   function selectMode(nextMode: QuantityMode): void {
     if (nextMode === quantityMode) return
-    const quantity = toQuantityInput(readUsage(form.getValues(), formatter), nextMode)
-    updateFields(form, { quantityMode: nextMode, quantity })
+    const quantity = toQuantityInput(readUsage(getValues(), formatter), nextMode)
+    updateFields({ quantityMode: nextMode, quantity })
   }
 
   return (
@@ -67,14 +79,12 @@ export function QuantityFields({ form }: Pick<FormPartProps, 'form'>): ReactNode
         onChange={selectMode}
       />
       <DecimalField
-        control={form.control}
+        control={control}
         name="quantity"
         label={fieldLabels[quantityMode]}
         measure={getQuantityMeasure(quantityMode, formatter)}
         isLarge
-        suffix={
-          quantityMode === 'targetN' ? nitrogenRate.shortLabel : <QuantityUnitButton form={form} />
-        }
+        suffix={quantityMode === 'targetN' ? nitrogenRate.shortLabel : <QuantityUnitButton />}
       />
     </>
   )

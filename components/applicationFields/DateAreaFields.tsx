@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { AreaField } from '@/components/form/AreaField'
-import { DateField } from '@/components/form/DateField'
+import { AreaField } from '../form/AreaField'
+import { DateField } from '../form/DateField'
 import { SPACING } from '@/constants/theme'
 import { useToday } from '@/hooks/useAppStore'
 
-import type { FormPartProps } from './useApplicationForm'
+import { useApplicationFields } from './useApplicationFields'
 
 // The widths, in points, below which a field would wrap or clip its text.
 const MIN_DATE_WIDTH = 112
@@ -15,7 +15,8 @@ const MIN_DATE_WITH_YEAR_WIDTH = 160
 const MIN_AREA_WIDTH = 176
 
 /** Two columns of unequal width that stack when they do not fit. */
-export function DateAreaFields({ form: { control } }: Pick<FormPartProps, 'form'>): ReactNode {
+export function DateAreaFields({ areaLabel }: { areaLabel: string }): ReactNode {
+  const { control } = useApplicationFields()
   const { fontScale } = useWindowDimensions()
   const date = useWatch({ control, name: 'date' })
   const isCurrentYear = date.slice(0, 4) === useToday().slice(0, 4)
@@ -26,7 +27,7 @@ export function DateAreaFields({ form: { control } }: Pick<FormPartProps, 'form'
         <DateField control={control} name="date" />
       </View>
       <View style={[styles.cell, { flexBasis: MIN_AREA_WIDTH * fontScale }]}>
-        <AreaField control={control} name="area" label="Area treated" />
+        <AreaField control={control} name="area" label={areaLabel} />
       </View>
     </View>
   )

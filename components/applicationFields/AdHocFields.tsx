@@ -2,26 +2,26 @@ import Package from 'lucide-react-native/icons/package'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { AnalysisFields } from '@/components/form/AnalysisFields'
-import { TextField } from '@/components/form/TextField'
-import { AlertRow } from '@/components/ui/AlertRow'
-import { SegmentedControl } from '@/components/ui/SegmentedControl'
+import { AnalysisFields } from '../form/AnalysisFields'
+import { TextField } from '../form/TextField'
+import { AlertRow } from '../ui/AlertRow'
+import { SegmentedControl } from '../ui/SegmentedControl'
 import { isBlank } from '@/domain/fieldSchemas'
 import { FORM_LABELS } from '@/domain/labels'
 import { findProductByName } from '@/domain/productSuggestion'
 import { getProducts } from '@/domain/queries'
-import { PRODUCT_FORMS } from '@/domain/records'
+import { PRODUCT_FORMS, type Product } from '@/domain/records'
 import { useDatabase } from '@/hooks/useAppStore'
 
-import type { FormPartProps } from './useApplicationForm'
-import { useProductSelection } from './useProductSelection'
+import { useApplicationFields } from './useApplicationFields'
+import type { ProductSelection } from './useProductSelection'
 
 const FORM_OPTIONS = PRODUCT_FORMS.map((value) => ({ value, label: FORM_LABELS[value] }))
 
-function ProductSuggestion(props: FormPartProps): ReactNode {
-  const name = useWatch({ control: props.form.control, name: 'productName' })
+function ProductSuggestion({ onSelect }: { onSelect(product: Product): void }): ReactNode {
+  const { control } = useApplicationFields()
+  const name = useWatch({ control, name: 'productName' })
   const product = findProductByName(getProducts(useDatabase()), name)
-  const { selectProduct } = useProductSelection(props)
   if (!product) return null
   return (
     <AlertRow
@@ -29,24 +29,23 @@ function ProductSuggestion(props: FormPartProps): ReactNode {
       icon={Package}
       title={`Use ${product.name}?`}
       message="It’s in your inventory. Choose it so its stock and cap stay right."
-      onPress={() => selectProduct(product)}
+      onPress={() => onSelect(product)}
     />
   )
 }
 
-export function AdHocFields(props: FormPartProps): ReactNode {
-  const { control, getValues } = props.form
+export function AdHocFields({ selection }: { selection: ProductSelection }): ReactNode {
+  const { control, getValues } = useApplicationFields()
   const [type, productForm] = useWatch({ control, name: ['type', 'productForm'] })
-  const { selectAdHocForm } = useProductSelection(props)
   return (
     <>
       <TextField control={control} name="productName" label="Product name" autoCorrect={false} />
-      <ProductSuggestion {...props} />
+      <ProductSuggestion onSelect={selection.selectProduct} />
       <SegmentedControl
         accessibilityLabel="Form"
         options={FORM_OPTIONS}
         value={productForm}
-        onChange={selectAdHocForm}
+        onChange={selection.selectAdHocForm}
       />
       <AnalysisFields
         control={control}
