@@ -4,6 +4,7 @@ import { createDatabase, type Database } from '@/domain/database'
 import { toIsoDate, type IsoDate } from '@/domain/dates'
 import type { Services } from '@/services/services'
 
+import { createSerialQueue, type EnqueueTask } from './serialQueue'
 import { DEFAULT_SETTINGS, type Settings } from './settings'
 
 export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'corrupt' | 'newerVersion'
@@ -20,8 +21,8 @@ export interface AppState {
 /** Actions are plain functions that take this store as their first parameter. */
 export interface AppStore extends StoreApi<AppState> {
   services: Services
-  /** Runs `task` after every earlier task has settled. All storage writes go through it. */
-  enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result>
+  /** The serial queue that all storage writes go through. */
+  enqueueWrite: EnqueueTask
 }
 
 export function createAppStore(services: Services): AppStore {
@@ -33,14 +34,7 @@ export function createAppStore(services: Services): AppStore {
     localChangeCount: 0,
   }))
 
-  let lastTask: Promise<unknown> = Promise.resolve()
-  function enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task)
-    lastTask = result.catch(() => undefined)
-    return result
-  }
-
-  return { ...store, services, enqueueWrite }
+  return { ...store, services, enqueueWrite: createSerialQueue() }
 }
 
 /** Prevents a write from replacing data that could not be read. */

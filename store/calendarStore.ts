@@ -7,6 +7,7 @@ import {
   type CalendarLink,
   type CalendarLinks,
 } from './calendarLinks'
+import { createSerialQueue } from './serialQueue'
 
 export interface CalendarState {
   /** Null until the stored links are read. */
@@ -36,11 +37,9 @@ export function createCalendarStore(appStore: AppStore): CalendarStore {
     return links
   }
 
-  let lastTask: Promise<unknown> = Promise.resolve()
+  const enqueue = createSerialQueue()
   function enqueueTask(task: (links: CalendarLinks) => Promise<void>): Promise<void> {
-    const result = lastTask.then(loadLinks).then(task)
-    lastTask = result.catch(() => undefined)
-    return result
+    return enqueue(async () => task(await loadLinks()))
   }
 
   async function saveLink(planId: string, link: CalendarLink | undefined): Promise<void> {
