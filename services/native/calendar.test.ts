@@ -146,30 +146,13 @@ describe('createEvent', () => {
   })
 })
 
-describe.each([
-  [
-    'Pacific/Auckland',
-    '2027-09-18',
-    '2027-09-17T12:00:00.000Z',
-    '2027-09-18T11:59:59.000Z',
-    '2027-09-19',
-  ],
-  [
-    'America/Los_Angeles',
-    '2027-09-18',
-    '2027-09-18T07:00:00.000Z',
-    '2027-09-19T06:59:59.000Z',
-    '2027-09-19',
-  ],
-  // Daylight saving time ends on this date, which has 25 hours.
-  [
-    'America/New_York',
-    '2027-11-07',
-    '2027-11-07T04:00:00.000Z',
-    '2027-11-08T04:59:59.000Z',
-    '2027-11-08',
-  ],
-])('in the time zone %s', (timeZone, date, localStart, localEnd, nextDate) => {
+// Daylight saving time ends in New York on 2027-11-07, which has 25 hours.
+describe.each`
+  timeZone                 | date            | localStart                    | localEnd                      | nextDate
+  ${'Pacific/Auckland'}    | ${'2027-09-18'} | ${'2027-09-17T12:00:00.000Z'} | ${'2027-09-18T11:59:59.000Z'} | ${'2027-09-19'}
+  ${'America/Los_Angeles'} | ${'2027-09-18'} | ${'2027-09-18T07:00:00.000Z'} | ${'2027-09-19T06:59:59.000Z'} | ${'2027-09-19'}
+  ${'America/New_York'}    | ${'2027-11-07'} | ${'2027-11-07T04:00:00.000Z'} | ${'2027-11-08T04:59:59.000Z'} | ${'2027-11-08'}
+`('in the time zone $timeZone', ({ timeZone, date, localStart, localEnd, nextDate }) => {
   // A Jest module gets a copy of `process.env`; only the real one changes the time zone.
   const { env } = runInThisContext('process')
   const originalTimeZone = env.TZ

@@ -18,6 +18,7 @@ import { Platform } from 'react-native'
 import type { CalendarPlan } from '@/domain/calendarPlan'
 import { addToDate, type IsoDate } from '@/domain/dates'
 
+import { hasErrorCode } from './hasErrorCode'
 import type { CalendarService } from '../calendar'
 
 /** Relative to the start of an all-day event: 18:00 on the previous day. */
@@ -25,10 +26,6 @@ const ALARM_OFFSET_MINUTES = -360
 
 /** The codes of iOS and Android. No other error, such as a denied permission, means missing. */
 const MISSING_EVENT_CODES = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND']
-
-function hasErrorCode(error: unknown, codes: readonly string[]): boolean {
-  return codes.some((code) => code === (error as { code?: unknown } | null)?.code)
-}
 
 function createPlanMarker(planId: string): string {
   return `[Sward plan ${planId}]`
@@ -67,7 +64,7 @@ async function isPlanEvent(id: string, planId: string): Promise<boolean> {
     const { notes } = await getEventAsync(id)
     return !!notes && notes.includes(createPlanMarker(planId))
   } catch (error) {
-    if (hasErrorCode(error, MISSING_EVENT_CODES)) return false
+    if (MISSING_EVENT_CODES.some((code) => hasErrorCode(error, code))) return false
     throw error
   }
 }
@@ -77,7 +74,7 @@ async function findDefaultCalendar(calendars: Calendar[]): Promise<Calendar | un
   try {
     return await getDefaultCalendarAsync()
   } catch (error) {
-    if (hasErrorCode(error, ['ERR_DEFAULT_CALENDAR_NOT_FOUND'])) return undefined
+    if (hasErrorCode(error, 'ERR_DEFAULT_CALENDAR_NOT_FOUND')) return undefined
     throw error
   }
 }
