@@ -16,11 +16,11 @@ export const SHARD_KEYS = Array.from({ length: SHARD_COUNT }, (_, shardIndex) =>
 export type DecodeResult<Value> =
   { status: 'ok'; value: Value } | { status: 'corrupt' | 'newerVersion' }
 
-function encodeValue(data: unknown): string {
+export function encodeValue(data: unknown): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data })
 }
 
-function decodeValue<Value>(
+export function decodeValue<Value>(
   text: string,
   isValid: (data: unknown) => data is Value,
 ): DecodeResult<Value> {
