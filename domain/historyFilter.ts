@@ -9,8 +9,8 @@ import {
   type HistoryEntry,
 } from './history'
 import { CLIPPINGS_LABELS } from './labels'
-import { memoizeByReference } from './memoize'
 import { getApplicationName, type Application } from './records'
+import { createSearchFilter } from './search'
 import { getSeasonLabel, getSeasonWindow } from './season'
 import { sortByName } from './sorting'
 
@@ -37,18 +37,9 @@ export const EMPTY_FILTER: HistoryFilter = {
 
 export const TYPE_FILTER_LABELS: Record<EntryType, string> = { ...ENTRY_TYPE_LABELS, mow: 'Mows' }
 
-/** Removes case, accents and the difference between a typed and a "smart" apostrophe. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase()
-}
-
-const getSearchableText = memoizeByReference((entry: HistoryEntry) => {
+const searchEntries = createSearchFilter((entry: HistoryEntry) => {
   const clippingsLabel = isApplication(entry) ? '' : CLIPPINGS_LABELS[entry.clippings]
-  return normalizeSearchText(`${getEntryName(entry)} ${clippingsLabel} ${entry.note}`)
+  return `${getEntryName(entry)} ${clippingsLabel} ${entry.note}`
 })
 
 function getProductKey({ productId, adHocName }: Application): string {
@@ -60,14 +51,13 @@ export function filterEntries(
   entries: readonly HistoryEntry[],
   { type, range, product, searchText }: HistoryFilter,
 ): HistoryEntry[] {
-  const searchTerms = normalizeSearchText(searchText).match(/\S+/g)
-  return entries.filter(
+  const filteredEntries = entries.filter(
     (entry) =>
       (!type || getEntryType(entry) === type) &&
       (!range || isInRange(entry.date, range)) &&
-      (!product || (isApplication(entry) && getProductKey(entry) === product.key)) &&
-      (!searchTerms || searchTerms.every((term) => getSearchableText(entry).includes(term))),
+      (!product || (isApplication(entry) && getProductKey(entry) === product.key)),
   )
+  return searchEntries(filteredEntries, searchText)
 }
 
 /** Sorted by name. `entries` are newest first, so a renamed product has its latest name. */

@@ -1,16 +1,17 @@
 import type { Product } from './records'
+import { normalizeSearchText } from './search'
 
 const MIN_PARTIAL_MATCH_LENGTH = 3
 
 function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/[\s.,_-]/g, '')
+  return normalizeSearchText(name).replace(/[\s.,_-]/g, '')
 }
 
 function containsName(text: string, name: string): boolean {
   return name.length >= MIN_PARTIAL_MATCH_LENGTH && text.includes(name)
 }
 
-/** Ignores case, spaces and separators. An equal name wins over one that contains the other. */
+/** Ignores case, accents, spaces and separators. An equal name wins over one that contains the other. */
 export function findProductByName(products: readonly Product[], name: string): Product | undefined {
   const query = normalizeName(name)
   if (query === '') return undefined
