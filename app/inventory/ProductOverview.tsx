@@ -15,7 +15,6 @@ import { useFormatter } from '@/hooks/useFormatter'
 
 import { ProductFacts } from './ProductFacts'
 import { ProductStockCard } from './ProductStockCard'
-import { formatStock } from './stockText'
 
 /** The part of a product's screen above its restocks and uses. */
 export function ProductOverview({ product }: { product: Product }): ReactNode {
@@ -45,7 +44,7 @@ export function ProductOverview({ product }: { product: Product }): ReactNode {
           tone="danger"
           icon={TriangleAlert}
           title="Time to restock"
-          message={`You’ve logged ${formatStock(-onHand, product.unit, formatter)} more than you had. Add what you bought, or recount.`}
+          message={`You’ve logged ${formatter.formatAmount(-onHand, product.unit)} more than you had. Add what you bought, or recount.`}
         />
       )}
       {isDensityMissing(product) && (

@@ -9,8 +9,6 @@ import type { Product } from '@/domain/records'
 import { useAppState } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { formatStock } from './stockText'
-
 export function ProductRow({ product }: { product: Product }): ReactNode {
   const navigation = useNavigation()
   const formatter = useFormatter()
@@ -28,7 +26,7 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
       )}
       badge={isNegative ? { label: 'Restock', tone: 'danger' } : undefined}
       leading={<CategoryTile category={product.kind} />}
-      value={formatStock(onHand, product.unit, formatter)}
+      value={formatter.formatAmount(onHand, product.unit)}
       valueTone={isNegative ? 'danger' : undefined}
       valueCaption={isNegative || value === null ? undefined : formatter.formatMoney(value)}
       onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}

@@ -11,8 +11,6 @@ import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 
-import { formatStockFigure } from './stockText'
-
 function CoverageLine({ product }: { product: Product }): ReactNode {
   const database = useDatabase()
   const property = useSelectedProperty()
@@ -48,7 +46,7 @@ export function ProductStockCard({ product }: { product: Product }): ReactNode {
   return (
     <SummaryCard title="On hand" accessory={unitCostLabel}>
       <SummaryFigure
-        value={formatStockFigure(onHand, formatter)}
+        value={formatter.formatNumber(onHand)}
         unit={joinDetails(
           getUnitLabel(product.unit),
           !!value && `worth ${formatter.formatMoney(value)}`,

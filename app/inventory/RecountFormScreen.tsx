@@ -11,6 +11,7 @@ import { createDecimalSchema, readDecimal, type DecimalInput } from '@/domain/fi
 import { calculateRecountDifference, getProductStock } from '@/domain/inventory'
 import type { Product } from '@/domain/records'
 import { getUnitLabel } from '@/domain/units'
+import { formatStockChange } from '@/domain/stockChange'
 import { useAppStore, useDatabase, useNewRecordId } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
@@ -18,7 +19,6 @@ import { recountStock } from '@/store/stockActions'
 
 import { DeletedProductScreen } from './DeletedProductScreen'
 import { StockPreview } from './StockPreview'
-import { formatStock, formatStockChange } from './stockText'
 import type { ScreenProps } from '../navigation/routes'
 
 interface RecountInput {
@@ -45,8 +45,8 @@ function RecountPreview({ control, product }: RecountPreviewProps): ReactNode {
       figures={[
         {
           label: 'On hand',
-          previousValue: formatStock(stock.onHand, product.unit, formatter),
-          value: formatStock(countedQuantity, product.unit, formatter),
+          previousValue: formatter.formatAmount(stock.onHand, product.unit),
+          value: formatter.formatAmount(countedQuantity, product.unit),
         },
         { label: 'Difference', value: formatStockChange(difference, product.unit, formatter) },
       ]}

@@ -15,7 +15,6 @@ import { saveRestock } from '@/store/stockActions'
 import { DeletedProductScreen } from './DeletedProductScreen'
 import { RestockFields } from './RestockFields'
 import { StockPreview } from './StockPreview'
-import { formatStock } from './stockText'
 import { useRestockForm, type RestockFormHandle } from './useRestockForm'
 import type { ScreenProps } from '../navigation/routes'
 
@@ -42,8 +41,8 @@ function RestockPreview({ form, product, parseInput }: RestockPreviewProps): Rea
       figures={[
         {
           label: 'On hand',
-          previousValue: formatStock(stock.onHand, product.unit, formatter),
-          value: formatStock(nextStock.onHand, product.unit, formatter),
+          previousValue: formatter.formatAmount(stock.onHand, product.unit),
+          value: formatter.formatAmount(nextStock.onHand, product.unit),
         },
         {
           label: 'Average cost',

@@ -12,12 +12,11 @@ import type { StockMovement } from '@/domain/productUsage'
 import { findRecord } from '@/domain/queries'
 import { getOpeningStockId } from '@/domain/recordIds'
 import type { Application, Restock, StockAdjustment } from '@/domain/records'
+import { formatStockChange } from '@/domain/stockChange'
 import { useAppState, useToday } from '@/hooks/useAppStore'
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useRequestConfirmation } from '@/hooks/useOverlay'
-
-import { formatStockChange } from './stockText'
 
 function RestockRow({ restock }: { restock: Restock }): ReactNode {
   const navigation = useNavigation()
@@ -31,7 +30,7 @@ function RestockRow({ restock }: { restock: Restock }): ReactNode {
         totalCost !== null && formatter.formatUnitCost(totalCost / quantity, unit),
       )}
       leading={<IconTile icon={PackagePlus} tone="other" />}
-      value={`+${formatter.formatAmount(quantity, unit)}`}
+      value={formatStockChange(quantity, unit, formatter)}
       valueTone="fertilizer"
       valueCaption={totalCost === null ? 'No price' : formatter.formatMoney(totalCost)}
       onPress={() => navigation.navigate('RestockForm', { productId, restockId: id })}
