@@ -66,16 +66,21 @@ export async function inspectStorage(storage: KeyValueStorage): Promise<StorageI
   }
 }
 
-/** Copies each corrupt value to a quarantine key, replaces it with its valid part, and reloads. */
-export async function repairStorage(store: AppStore): Promise<void> {
+/** Copies each corrupt value to a quarantine key and replaces it. Call it in the write queue. */
+export async function applyRepairs(store: AppStore, repairs: ValueRepair[]): Promise<void> {
   const { storage, getCurrentTime } = store.services
+  const keyPrefix = `${QUARANTINE_KEY_PREFIX}${getCurrentTime().toISOString()}/`
+  for (const { key, corruptText, replacementText } of repairs) {
+    await storage.setItem(keyPrefix + key, corruptText)
+    await storage.setItem(key, replacementText)
+  }
+}
+
+/** Replaces each corrupt value with its valid part, and reloads. */
+export async function repairStorage(store: AppStore): Promise<void> {
   await store.enqueueWrite(async () => {
-    const { repairs } = await inspectStorage(storage)
-    const keyPrefix = `${QUARANTINE_KEY_PREFIX}${getCurrentTime().toISOString()}/`
-    for (const { key, corruptText, replacementText } of repairs) {
-      await storage.setItem(keyPrefix + key, corruptText)
-      await storage.setItem(key, replacementText)
-    }
+    const { repairs } = await inspectStorage(store.services.storage)
+    await applyRepairs(store, repairs)
   })
   await loadStore(store)
 }
