@@ -1,42 +1,10 @@
-import { US_LOCALE } from '@/dev/locales'
-import { createDatabase, getAllRecords } from '@/domain/database'
-import { createFormatter } from '@/domain/formatter'
-import { createTestStore } from '@/test/createTestServices'
-import { createApplication, createPlan, createProduct, createProperty } from '@/test/factories'
+import { getAllRecords } from '@/domain/database'
+import { createCalendarStores, createLinkedStores } from '@/test/createCalendarStores'
 
-import { addPlanEvents, reconcilePlanEvents, removePlanEvent } from './calendarActions'
+import { removePlanEvent } from './calendarActions'
 import { CALENDAR_LINKS_KEY } from './calendarLinks'
-import { createCalendarStore } from './calendarStore'
-import { deleteRecord, undeleteRecord } from './deleteActions'
-import { eraseAllDevices, eraseDevice } from './eraseActions'
-import { setPlanStatus } from './planActions'
-import { deleteProperty } from './propertyActions'
+import { listQuarantineKeys } from './recoveryActions'
 import { updateSettings } from './settingsActions'
-import { saveRecords, writeRecords } from './writeRecords'
-
-const formatter = createFormatter({ ...US_LOCALE, unitSystem: 'us' })
-const property = createProperty()
-const product = createProduct()
-const plan = createPlan({ id: 'plan-1', reminder: true })
-
-async function createStores(options = { records: [property, product, plan] }) {
-  const appStore = await createTestStore(options)
-  const store = createCalendarStore(appStore)
-  return {
-    appStore,
-    store,
-    calendar: appStore.services.calendar,
-    storage: appStore.services.storage,
-    addEvent: () => addPlanEvents(store, ['plan-1'], formatter),
-    reconcileEvents: () => reconcilePlanEvents(store, formatter),
-  }
-}
-
-async function createLinkedStores() {
-  const stores = await createStores()
-  await stores.addEvent()
-  return stores
-}
 
 describe('addPlanEvents', () => {
   it('writes the event to the default calendar', async () => {
@@ -58,7 +26,7 @@ describe('addPlanEvents', () => {
     ['work', 'work'],
     ['removed-calendar', 'home'],
   ])('with calendarId "%s" writes to "%s"', async (calendarId, expectedCalendarId) => {
-    const { appStore, calendar, addEvent } = await createStores()
+    const { appStore, calendar, addEvent } = await createCalendarStores()
     await updateSettings(appStore, { calendarId })
 
     await addEvent()
@@ -67,7 +35,7 @@ describe('addPlanEvents', () => {
   })
 
   it('creates one event for two concurrent calls', async () => {
-    const { calendar, addEvent } = await createStores()
+    const { calendar, addEvent } = await createCalendarStores()
 
     await Promise.all([addEvent(), addEvent()])
 
@@ -86,33 +54,49 @@ describe('addPlanEvents', () => {
     ['noCalendar', { calendars: [] }],
     ['failed', { shouldFail: true }],
   ])('resolves with "%s" for a calendar with %j', async (expectedResult, calendarState) => {
-    const { calendar, addEvent } = await createStores()
+    const { calendar, addEvent } = await createCalendarStores()
     Object.assign(calendar, calendarState)
 
     expect(await addEvent()).toBe(expectedResult)
   })
 
   it('removes the event again when its link cannot be stored', async () => {
-    const { calendar, storage, addEvent } = await createStores()
+    const { calendar, storage, addEvent } = await createCalendarStores()
     storage.remainingWriteCount = 0
 
     expect(await addEvent()).toBe('failed')
     expect(calendar.events.size).toBe(0)
   })
 
-  it.each([
-    ['corrupt', '{"schemaVersion":1,"da'],
-    ['newer', '{"schemaVersion":2,"data":{}}'],
-  ])('does not overwrite %s links', async (_description, text) => {
-    const { storage, addEvent } = await createStores()
-    storage.values.set(CALENDAR_LINKS_KEY, text)
+  it('does not overwrite links with a newer schemaVersion', async () => {
+    const { storage, addEvent } = await createCalendarStores()
+    storage.values.set(CALENDAR_LINKS_KEY, '{"schemaVersion":2,"data":{}}')
 
     expect(await addEvent()).toBe('failed')
-    expect(storage.values.get(CALENDAR_LINKS_KEY)).toBe(text)
+    expect(storage.values.get(CALENDAR_LINKS_KEY)).toBe('{"schemaVersion":2,"data":{}}')
+  })
+
+  it('quarantines corrupt links and adds the event', async () => {
+    const { storage, addEvent } = await createCalendarStores()
+    storage.values.set(CALENDAR_LINKS_KEY, '{"schemaVersion":1,"da')
+
+    expect(await addEvent()).toBe('added')
+    expect(await storage.getItems(await listQuarantineKeys(storage))).toEqual([
+      '{"schemaVersion":1,"da',
+    ])
+  })
+
+  it('does not overwrite corrupt links that cannot be quarantined', async () => {
+    const { storage, addEvent } = await createCalendarStores()
+    storage.values.set(CALENDAR_LINKS_KEY, '{"schemaVersion":1,"da')
+    storage.remainingWriteCount = 0
+
+    expect(await addEvent()).toBe('failed')
+    expect(storage.values.get(CALENDAR_LINKS_KEY)).toBe('{"schemaVersion":1,"da')
   })
 
   it('reads the links again after a failed read', async () => {
-    const { storage, addEvent } = await createStores()
+    const { storage, addEvent } = await createCalendarStores()
     storage.shouldFailReads = true
     await addEvent()
     storage.shouldFailReads = false
@@ -129,139 +113,5 @@ describe('removePlanEvent', () => {
     await reconcileEvents()
 
     expect(calendar.events.size).toBe(0)
-  })
-})
-
-describe('reconcilePlanEvents', () => {
-  const movedPlan = { ...plan, date: '2027-10-09' }
-
-  it('updates the event of an edited plan', async () => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    await saveRecords(appStore, [{ ...movedPlan, reminder: false }])
-
-    await reconcileEvents()
-
-    expect(calendar.listEvents()).toMatchObject([{ date: '2027-10-09', reminder: false }])
-  })
-
-  it('updates the event of a plan merged from another device', async () => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    await writeRecords(appStore, () => [[movedPlan]], { isLocalChange: false })
-
-    await reconcileEvents()
-
-    expect(calendar.listEvents()).toMatchObject([{ date: '2027-10-09' }])
-  })
-
-  it('uses the stored links after a relaunch', async () => {
-    const { storage, calendar } = await createLinkedStores()
-    const { appStore, reconcileEvents } = await createStores({ storage, calendar })
-    await saveRecords(appStore, [movedPlan])
-
-    await reconcileEvents()
-
-    expect(calendar.listEvents()).toMatchObject([{ date: '2027-10-09' }])
-  })
-
-  it('makes no calendar call for an unchanged plan', async () => {
-    const { calendar, reconcileEvents } = await createLinkedStores()
-    const updateEvent = jest.spyOn(calendar, 'updateEvent')
-
-    await reconcileEvents()
-
-    expect(updateEvent).not.toHaveBeenCalled()
-  })
-
-  it('creates no event for a plan with a reminder that this device never added', async () => {
-    const { calendar, reconcileEvents } = await createStores()
-    calendar.permission = 'granted'
-
-    await reconcileEvents()
-
-    expect(calendar.events.size).toBe(0)
-  })
-
-  it.each([
-    ['the plan is skipped', (appStore) => setPlanStatus(appStore, 'plan-1', 'skipped')],
-    ['the plan is deleted', (appStore) => deleteRecord(appStore, plan)],
-    [
-      'the plan is done',
-      (appStore) => saveRecords(appStore, [createApplication({ id: 'plan-1:done' })]),
-    ],
-    ['the property is deleted', (appStore) => deleteProperty(appStore, property)],
-    ['this device is erased', eraseDevice],
-    ['every device is erased', eraseAllDevices],
-  ])('removes the event after %s', async (_description, changeRecords) => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    await changeRecords(appStore)
-
-    await reconcileEvents()
-
-    expect(calendar.events.size).toBe(0)
-  })
-
-  it('keeps no link to an erased plan', async () => {
-    const { appStore, store, reconcileEvents } = await createLinkedStores()
-    await eraseAllDevices(appStore)
-
-    await reconcileEvents()
-
-    expect(store.getState().links).toEqual({})
-  })
-
-  it('restores the event when a deletion is undone', async () => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    await deleteRecord(appStore, plan)
-    await reconcileEvents()
-    await undeleteRecord(appStore, plan)
-
-    await reconcileEvents()
-
-    expect(calendar.listEvents()).toMatchObject([{ planId: 'plan-1', reminder: true }])
-  })
-
-  it('clears the link of a missing event without a failure', async () => {
-    const { appStore, store, calendar, reconcileEvents } = await createLinkedStores()
-    calendar.events.clear()
-    await saveRecords(appStore, [movedPlan])
-
-    await reconcileEvents()
-
-    expect(store.getState()).toEqual({ links: {}, isOutdated: false })
-  })
-
-  it('keeps the link and does not prompt after permission is revoked', async () => {
-    const { appStore, store, calendar, reconcileEvents } = await createLinkedStores()
-    Object.assign(calendar, { permission: 'denied', permissionRequestCount: 0 })
-    await saveRecords(appStore, [movedPlan])
-
-    await reconcileEvents()
-
-    expect(store.getState()).toMatchObject({
-      links: { 'plan-1': { eventId: 'event-1' } },
-      isOutdated: true,
-    })
-    expect(calendar.permissionRequestCount).toBe(0)
-  })
-
-  it('finishes a failed removal on the next run', async () => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    await deleteRecord(appStore, plan)
-    calendar.shouldFail = true
-    await reconcileEvents()
-    calendar.shouldFail = false
-
-    await reconcileEvents()
-
-    expect(calendar.events.size).toBe(0)
-  })
-
-  it('keeps the events while the database has failed to load', async () => {
-    const { appStore, calendar, reconcileEvents } = await createLinkedStores()
-    appStore.setState({ loadStatus: 'corrupt', database: createDatabase() })
-
-    await reconcileEvents()
-
-    expect(calendar.events.size).toBe(1)
   })
 })
