@@ -11,11 +11,11 @@ import {
   renderApp,
   selectOption,
 } from '@/test/renderApp'
+import { openPlanSheet } from '@/test/renderPlanTab'
 
 const RECORDS = [createProperty(), createProduct(), createPlan()]
 
 const waitForReconciliation = () => advanceTime(500)
-const openPlanSheet = () => pressButton(/^Turf food 24-0-6, /)
 
 async function renderWithCalendar(calendarState = {}) {
   const { services } = await renderApp({ records: RECORDS })

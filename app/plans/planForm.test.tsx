@@ -1,30 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { listOpenPlans } from '@/domain/plans'
+import { selectAdHocProduct, selectProduct } from '@/test/applicationForm'
 import { readStoredDatabase } from '@/test/createTestServices'
-import {
-  createCap,
-  createPlan,
-  createProduct,
-  createProperty,
-  createRestock,
-  PROPERTY_ID,
-} from '@/test/factories'
-import {
-  fillField,
-  openTab,
-  pickDate,
-  pressButton,
-  pressControl,
-  renderApp,
-  selectOption,
-} from '@/test/renderApp'
-
-const BASE_RECORDS = [createProperty(), createProduct(), createRestock()]
+import { createCap, createPlan, createProduct, PROPERTY_ID } from '@/test/factories'
+import { fillField, pickDate, pressButton, pressControl, renderApp } from '@/test/renderApp'
+import { BASE_RECORDS, renderPlanTab } from '@/test/renderPlanTab'
 
 async function renderForm(records = []) {
-  const result = await renderApp({ records: [...BASE_RECORDS, ...records] })
-  await openTab('Plan')
+  const result = await renderPlanTab(records)
   await pressButton('Add plan')
   return result
 }
@@ -36,14 +20,9 @@ async function renderEditForm(plan, records = []) {
   return result
 }
 
-async function selectProduct(name = /^Turf food/) {
-  await pressButton(/^Product, /)
-  await selectOption(name)
-}
-
 /** A target of 0.96 takes 20 lb of the product. */
 async function fillPlan() {
-  await selectProduct()
+  await selectProduct('Turf food')
   await fillField('Target nitrogen', '0.96')
 }
 
@@ -84,7 +63,7 @@ it('clears the product error when a product is chosen', async () => {
   await renderForm()
   await pressButton('Save plan')
 
-  await selectProduct()
+  await selectProduct('Turf food')
 
   expect(screen.queryByText('Choose what you’ll apply.')).toBeNull()
 })
@@ -92,15 +71,14 @@ it('clears the product error when a product is chosen', async () => {
 it('asks for a product rate when the product has no nitrogen', async () => {
   await renderForm([createProduct({ id: 'pgr', name: 'T-Nex', kind: 'pgr', nPct: 0, kPct: 0 })])
 
-  await selectProduct(/^T-Nex/)
+  await selectProduct('T-Nex')
 
   expect(screen.getByRole('radio', { name: 'Product rate' })).toBeChecked()
 })
 
 it('saves a one-off product', async () => {
   const { services } = await renderForm()
-  await pressButton(/^Product, /)
-  await pressButton(/^One-off product/)
+  await selectAdHocProduct()
   await fillField('Product name', 'Milorganite')
   await fillField('Nitrogen', '6')
   await fillField('Target nitrogen', '0.6')

@@ -1,33 +1,19 @@
 import { screen } from '@testing-library/react-native'
 
 import { GERMAN_LOCALE } from '@/dev/locales'
-import { getOwnedRecords } from '@/domain/queries'
 import { copyAsAdHocProduct } from '@/domain/records'
-import { readStoredDatabase } from '@/test/createTestServices'
 import {
   createApplication,
   createCap,
   createPlan,
   createProduct,
-  createProperty,
-  createRestock,
   createSeasonGoal,
-  PROPERTY_ID,
 } from '@/test/factories'
-import { openTab, pressButton, renderApp, selectOption } from '@/test/renderApp'
+import { pressButton, renderApp } from '@/test/renderApp'
+import { BASE_RECORDS, getButton, renderPlanTab } from '@/test/renderPlanTab'
 
-const BASE_RECORDS = [createProperty(), createProduct(), createRestock()]
-
-async function renderPlanTab(records = [], options = {}) {
-  const result = await renderApp({ records: [...BASE_RECORDS, ...records], ...options })
-  await openTab('Plan')
-  return result
-}
-
-const getButton = (name) => screen.getByRole('button', { name })
 const listLabels = (role, name) =>
   screen.getAllByRole(role, { name }).map(({ props }) => props.accessibilityLabel ?? props.children)
-const openPlanSheet = () => pressButton(/^Turf food 24-0-6, /)
 
 describe('list', () => {
   it('opens the plan form from the empty state', async () => {
@@ -109,142 +95,6 @@ describe('list', () => {
     await renderPlanTab(Array.from({ length: 1000 }, () => createPlan({ status: 'skipped' })))
 
     expect(screen.getAllByText('Skipped').length).toBeLessThan(40)
-  })
-})
-
-describe('actions', () => {
-  it('skips a plan', async () => {
-    await renderPlanTab([createPlan()])
-    await openPlanSheet()
-
-    await pressButton('Skip')
-
-    expect(getButton(/^Turf food 24-0-6, Skipped/)).toBeVisible()
-  })
-
-  it('reopens a skipped plan', async () => {
-    await renderPlanTab([createPlan({ status: 'skipped' })])
-    await openPlanSheet()
-
-    await pressButton('Reopen plan')
-
-    expect(getButton(/^Mark done/)).toBeVisible()
-  })
-
-  it('restores a deleted plan with Undo', async () => {
-    await renderPlanTab([createPlan()])
-    await openPlanSheet()
-    await pressButton('Delete')
-    expect(screen.getByText('Nothing planned')).toBeVisible()
-
-    await pressButton('Undo')
-
-    expect(getButton(/^Mark done/)).toBeVisible()
-  })
-
-  it('reports a skip that was not saved', async () => {
-    const { services } = await renderPlanTab([createPlan({ date: '2027-09-01' })])
-    services.storage.remainingWriteCount = 0
-
-    await pressButton('Skip, Turf food 24-0-6')
-
-    expect(screen.getByText(/^That change wasn’t saved/)).toBeVisible()
-  })
-
-  it('saves one record for "Mark done", with an id derived from the plan', async () => {
-    const plan = createPlan({
-      id: 'plan-1',
-      areaSqFt: 2000,
-      targetRate: 3,
-      rateUnit: 'lb',
-      carrierGalPer1k: 2,
-      note: 'Edges',
-    })
-    const { services } = await renderPlanTab([plan])
-
-    await pressButton(/^Mark done/)
-    await pressButton('Save application')
-
-    const database = await readStoredDatabase(services.storage)
-    expect(getOwnedRecords(database, 'plan', PROPERTY_ID)).toEqual([plan])
-    expect(getOwnedRecords(database, 'application', PROPERTY_ID)).toMatchObject([
-      {
-        id: 'plan-1:done',
-        date: '2027-09-11',
-        areaSqFt: 2000,
-        amount: 6,
-        carrierGalPer1k: 2,
-        note: 'Edges',
-      },
-    ])
-  })
-
-  it('keeps the plan open when the application form is closed unsaved', async () => {
-    await renderPlanTab([createPlan()])
-    await pressButton(/^Mark done/)
-
-    await pressButton('Close')
-
-    expect(getButton(/^Mark done/)).toBeVisible()
-  })
-
-  it('reopens a done plan when its application is deleted', async () => {
-    await renderPlanTab([createPlan({ id: 'plan-1' }), createApplication({ id: 'plan-1:done' })])
-    await openPlanSheet()
-    await pressButton('See the entry')
-
-    await pressButton('Delete application')
-
-    expect(getButton(/^Mark done/)).toBeVisible()
-  })
-})
-
-describe('month', () => {
-  async function renderMonth(records, options) {
-    await renderPlanTab(records, options)
-    await selectOption('Month')
-  }
-
-  it('shows the plans of the selected day', async () => {
-    await renderMonth([createPlan({ date: '2027-09-18' })])
-
-    await selectOption('Saturday, Sep 18, 1 plan')
-
-    expect(getButton('Mark done, Turf food 24-0-6')).toBeVisible()
-  })
-
-  it('selects the first planned day of the next month', async () => {
-    await renderMonth([createPlan({ date: '2027-10-02' })])
-
-    await pressButton('Next month')
-
-    expect(screen.getByRole('radio', { name: 'Saturday, Oct 2, 1 plan' })).toBeChecked()
-  })
-
-  it('returns to today from another month', async () => {
-    await renderMonth([])
-    await pressButton('Previous month')
-
-    await pressButton('Today')
-
-    expect(screen.getByRole('radio', { name: 'Saturday, Sep 11, today' })).toBeChecked()
-  })
-
-  it('starts a new plan on the selected day', async () => {
-    await renderMonth([])
-    await selectOption('Monday, Sep 20')
-
-    await pressButton(/^Nothing planned/)
-
-    expect(getButton('Date, Sep 20')).toBeVisible()
-  })
-
-  it('starts the week on the first weekday of the locale', async () => {
-    await renderMonth([], { locale: GERMAN_LOCALE })
-
-    const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true })
-
-    expect(initials.map(({ props }) => props.children).join('')).toBe('MTWTFSS')
   })
 })
 
