@@ -12,7 +12,8 @@ export interface ConfirmationOptions {
   /** Rendered between the message and the buttons. */
   detail?: ReactNode
   confirmLabel: string
-  cancelLabel: string
+  /** Absent in a notice, which has only the confirm button. */
+  cancelLabel?: string
   /** Puts the cancel button first and draws the confirm button in red. */
   isDestructive?: boolean
 }

@@ -21,7 +21,7 @@ export function ConfirmationHost(): ReactNode {
     resolve(result)
   }
   const confirmProps = { label: confirmLabel, onPress: () => closeWithResult('confirmed') }
-  const cancelProps = { label: cancelLabel, onPress: () => closeWithResult('cancelled') }
+  const cancelProps = { label: cancelLabel ?? 'Cancel', onPress: () => closeWithResult('cancelled') }
 
   return (
     <Sheet
@@ -36,7 +36,7 @@ export function ConfirmationHost(): ReactNode {
       {isDestructive ? (
         <Button variant="danger" {...confirmProps} />
       ) : (
-        <Button variant="secondary" {...cancelProps} />
+        !!cancelLabel && <Button variant="secondary" {...cancelProps} />
       )}
     </Sheet>
   )
