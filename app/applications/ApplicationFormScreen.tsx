@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native'
-import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactNode } from 'react'
 
-import { EmptyState } from '@/components/ui/EmptyState'
-import { StackHeader } from '@/components/ui/Headers'
-import { Screen } from '@/components/ui/Screen'
+import { DeletedRecordScreen } from '@/components/DeletedRecordScreen'
 import { createPrefilledInput, toApplicationInput } from '@/domain/applicationInput'
 import type { ApplicationPrefill } from '@/domain/prefill'
 import { findRecord } from '@/domain/queries'
@@ -37,7 +33,6 @@ function NewApplicationForm({
 
 /** The application can belong to a property other than the selected one. */
 function EditApplicationForm({ applicationId }: { applicationId: string }): ReactNode {
-  const navigation = useNavigation()
   const store = useAppStore()
   const formatter = useFormatter()
   const [editorProps] = useState(() => {
@@ -48,19 +43,8 @@ function EditApplicationForm({ applicationId }: { applicationId: string }): Reac
     const initialInput = toApplicationInput(database, original, formatter)
     return { target: { id: original.id, property, original }, initialInput }
   })
-  if (editorProps) return <ApplicationEditor {...editorProps} />
-
-  return (
-    <Screen header={<StackHeader title="Edit application" isForm />}>
-      <EmptyState
-        icon={SearchX}
-        tone="other"
-        title="This entry was deleted"
-        message="It, or its lawn, was removed on this or another device."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </Screen>
-  )
+  if (!editorProps) return <DeletedRecordScreen title="Edit application" recordLabel="entry" />
+  return <ApplicationEditor {...editorProps} />
 }
 
 export function ApplicationFormScreen({

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react'
 
+import { DeletedRecordScreen } from '@/components/DeletedRecordScreen'
 import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { SegmentedField } from '@/components/form/SegmentedField'
@@ -30,12 +31,12 @@ function findLastMow({ database, today }: AppState, propertyId: string): MowEntr
   )
 }
 
-export function MowFormScreen({ route }: ScreenProps<'MowForm'>): ReactNode {
+/** `mow` is the stored version when the form edits one. */
+function MowEditor({ mow }: { mow?: MowEntry }): ReactNode {
   const store = useAppStore()
   const property = useSelectedProperty()
   const deleteWithUndo = useDeleteWithUndo()
   const newId = useNewRecordId()
-  const mow = useInitialRecord('mow', route.params?.mowId)
   const [previousMow] = useState(() =>
     mow ? undefined : findLastMow(store.getState(), property.id),
   )
@@ -75,4 +76,10 @@ export function MowFormScreen({ route }: ScreenProps<'MowForm'>): ReactNode {
       </Card>
     </FormScreen>
   )
+}
+
+export function MowFormScreen({ route: { params } }: ScreenProps<'MowForm'>): ReactNode {
+  const mow = useInitialRecord('mow', params?.mowId)
+  if (params?.mowId && !mow) return <DeletedRecordScreen title="Edit mow" recordLabel="entry" />
+  return <MowEditor mow={mow} />
 }

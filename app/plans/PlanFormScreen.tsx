@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { FormProvider } from 'react-hook-form'
 
+import { DeletedRecordScreen } from '@/components/DeletedRecordScreen'
 import { FormScreen } from '@/components/form/FormScreen'
 import { NoteField } from '@/components/form/TextField'
 import type { SaveResult } from '@/components/form/useFormSave'
@@ -8,6 +9,7 @@ import { Card } from '@/components/ui/Card'
 import { createPlanInput, toPlanInput } from '@/domain/planInput'
 import type { PlanValues } from '@/domain/planValidation'
 import type { ApplicationPrefill } from '@/domain/prefill'
+import type { PlannedApplication } from '@/domain/records'
 import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -22,22 +24,22 @@ import { useCalendarActions } from './useCalendarActions'
 import { usePlanForm } from './usePlanForm'
 import type { ScreenProps } from '../navigation/routes'
 
-/** For a `planId` that was deleted before the screen opened. */
-const EMPTY_PREFILL: ApplicationPrefill = { type: 'fertilizer' }
+type PlanEditorProps =
+  | { original: PlannedApplication; prefill?: undefined }
+  | { original?: undefined; prefill: ApplicationPrefill }
 
-export function PlanFormScreen({ route: { params } }: ScreenProps<'PlanForm'>): ReactNode {
+function PlanEditor({ original, prefill }: PlanEditorProps): ReactNode {
   const store = useAppStore()
   const formatter = useFormatter()
   const property = useSelectedProperty()
   const deleteWithUndo = useDeleteWithUndo()
   const { addToCalendar } = useCalendarActions()
   const newId = useNewRecordId()
-  const original = useInitialRecord('plan', 'planId' in params ? params.planId : undefined)
   const [initialInput] = useState(() => {
     const { database, today } = store.getState()
     const context = { property, today, formatter }
     if (original) return toPlanInput(database, original, context)
-    return createPlanInput(database, 'prefill' in params ? params.prefill : EMPTY_PREFILL, context)
+    return createPlanInput(database, prefill, context)
   })
   const form = usePlanForm(initialInput)
   const target = { id: original?.id ?? newId, property, original }
@@ -75,4 +77,11 @@ export function PlanFormScreen({ route: { params } }: ScreenProps<'PlanForm'>): 
       </FormScreen>
     </FormProvider>
   )
+}
+
+export function PlanFormScreen({ route: { params } }: ScreenProps<'PlanForm'>): ReactNode {
+  const original = useInitialRecord('plan', 'planId' in params ? params.planId : undefined)
+  if ('prefill' in params) return <PlanEditor prefill={params.prefill} />
+  if (!original) return <DeletedRecordScreen title="Edit plan" recordLabel="plan" />
+  return <PlanEditor original={original} />
 }
