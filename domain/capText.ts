@@ -30,6 +30,14 @@ export function formatCapLimit(cap: CapTerms, formatter: Formatter): string {
   return cap.basis === 'total' ? `${amountText} in total` : amountText
 }
 
+/** "2.3 of 2 fl oz per 1,000" */
+export function formatCapUsage(
+  { cap, usedAmount }: Pick<CapUsage<CapTerms>, 'cap' | 'usedAmount'>,
+  formatter: Formatter,
+): string {
+  return `${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}`
+}
+
 function isCapReached({ cap, usedAmount }: CapUsage<CapTerms>): boolean {
   return Math.abs(usedAmount / cap.capAmount - 1) <= FLOAT_TOLERANCE
 }

@@ -1,4 +1,5 @@
 import { calculateCapAmount, calculateCapUsage, getCapStatus } from './caps'
+import { formatCapUsage } from './capText'
 import type { Database } from './database'
 import type { Formatter } from './formatter'
 import { getProductStock, toProductUnit } from './inventory'
@@ -77,11 +78,8 @@ export function formatPlanWarning(
     }
   }
   const { cap, projectedAmount } = warning
-  const isRate = cap.basis === 'per1k'
-  const formatCapAmount = isRate ? formatter.formatProductRate : formatter.formatAmount
-  const basisText = isRate ? ` per ${formatter.measures.productRate.shortLabel}` : ''
   return {
     title: 'Would pass its cap',
-    message: `Takes the season to ${formatCapAmount(projectedAmount, cap.unit)}${basisText}. The cap is ${formatCapAmount(cap.capAmount, cap.unit)}.`,
+    message: `Takes the season to ${formatCapUsage({ cap, usedAmount: projectedAmount }, formatter)}.`,
   }
 }

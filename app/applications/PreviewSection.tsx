@@ -8,12 +8,13 @@ import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { previewCap, type SeasonBaseline } from '@/domain/applicationPreview'
 import type { Usage } from '@/domain/applicationUsage'
+import { formatCapUsage } from '@/domain/capText'
 import { useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { CapBar } from './CapBar'
 import { NitrogenPreviewCard } from './NitrogenPreviewCard'
-import { describeCapTotal, describeSeason, formatUsageRate } from './previewText'
+import { describeSeason, formatUsageRate } from './previewText'
 import type { FormPartProps } from './useApplicationForm'
 import { useSeasonBaseline, useUsage } from './useLiveValues'
 
@@ -49,7 +50,7 @@ function CapCard({
           {preview.status === 'exceeded' && <Badge label="Over cap" tone="danger" />}
         </Row>
         <Text variant="caption" color="textSecondary">
-          {describeCapTotal(preview, formatter)}
+          {formatCapUsage(preview, formatter)}
         </Text>
       </Column>
       <CapBar preview={preview} />

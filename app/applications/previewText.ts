@@ -1,7 +1,6 @@
-import type { CapPreview, SeasonBaseline } from '@/domain/applicationPreview'
+import type { SeasonBaseline } from '@/domain/applicationPreview'
 import type { Usage } from '@/domain/applicationUsage'
 import { calculateRatePer1k } from '@/domain/calculator'
-import { formatCapLimit, formatCapNumber } from '@/domain/capText'
 import { isInRange, type IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
 import { getSeasonLabel } from '@/domain/season'
@@ -23,9 +22,4 @@ export function formatUsageRate(usage: Usage | null, formatter: Formatter): stri
 /** "this season", or "in the 2026 season" for an application outside the current one. */
 export function describeSeason({ season }: SeasonBaseline, today: IsoDate): string {
   return isInRange(today, season) ? 'this season' : `in the ${getSeasonLabel(season)} season`
-}
-
-/** "2.3 of 2 fl oz per 1,000" */
-export function describeCapTotal({ cap, usedAmount }: CapPreview, formatter: Formatter): string {
-  return `${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}`
 }

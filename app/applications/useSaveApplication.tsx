@@ -2,13 +2,14 @@ import type { SaveResult } from '@/components/form/useFormSave'
 import { buildApplication, isCapUsageChanged } from '@/domain/applicationDraft'
 import { getSeasonBaseline, previewCap } from '@/domain/applicationPreview'
 import type { ApplicationValues } from '@/domain/applicationValidation'
+import { formatCapUsage } from '@/domain/capText'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useRequestConfirmation } from '@/hooks/useOverlay'
 import { saveApplication } from '@/store/applicationActions'
 
 import { CapBar } from './CapBar'
-import { describeCapTotal, describeSeason } from './previewText'
+import { describeSeason } from './previewText'
 import type { FormPartProps } from './useApplicationForm'
 
 /** Returns the form's `onSave`, which asks before an application takes a product above its cap. */
@@ -30,7 +31,7 @@ export function useSaveApplication({
       store.services.haptics.notifyWarning()
       const choice = await requestConfirmation({
         title: 'Over your cap',
-        message: `${values.name} would reach ${describeCapTotal(capPreview, formatter)} ${describeSeason(baseline, today)}. The entry will be flagged in History.`,
+        message: `${values.name} would reach ${formatCapUsage(capPreview, formatter)} ${describeSeason(baseline, today)}. The entry will be flagged in History.`,
         detail: <CapBar preview={capPreview} />,
         confirmLabel: 'Log it anyway',
         cancelLabel: 'Change the amount',

@@ -65,7 +65,7 @@ describe('list', () => {
       createPlan({ targetRate: 4, rateUnit: 'lb' }),
     ])
 
-    expect(screen.getByText('Takes the season to 4 lb per 1,000. The cap is 3 lb.')).toBeVisible()
+    expect(screen.getByText('Takes the season to 4 of 3 lb per 1,000.')).toBeVisible()
   })
 
   it('projects the season total plus its open plans with computable nitrogen', async () => {
