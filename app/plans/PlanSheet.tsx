@@ -35,7 +35,7 @@ function LivePlanSheet({
   const actions = usePlanActions(plan)
   const { addToCalendar, removeFromCalendar } = useCalendarActions()
   const hasEvent = useHasCalendarEvent(plan.id)
-  const isOpen = status === 'planned'
+  const isPlanned = status === 'planned'
 
   function createHandler(action: () => void): () => void {
     return () => {
@@ -66,7 +66,7 @@ function LivePlanSheet({
       title={name}
       subtitle={joinDetails(
         formatWeekdayDate(plan.date, today),
-        isOpen ? formatRelativeDate(plan.date, today) : status,
+        isPlanned ? formatRelativeDate(plan.date, today) : status,
       )}
       leading={<CategoryTile category={plan.type} size={44} />}
       onClose={onClose}
@@ -74,7 +74,7 @@ function LivePlanSheet({
       <PlanFacts plan={plan} />
       <PlanWarningRows warnings={warnings} />
       <Button {...mainAction} />
-      {isOpen && <Button size="small" variant="secondary" {...calendarAction} />}
+      {isPlanned && <Button size="small" variant="secondary" {...calendarAction} />}
       <Grid minColumnWidth={92}>
         {status !== 'done' && (
           <Button
@@ -85,7 +85,7 @@ function LivePlanSheet({
             onPress={createHandler(actions.editPlan)}
           />
         )}
-        {isOpen && (
+        {isPlanned && (
           <Button
             size="small"
             variant="secondary"
