@@ -1,24 +1,24 @@
 import { z } from 'zod/v3'
 
-import { createAnalysisSchema } from './analysisInput'
 import { isSprayed, type ApplicationInput } from './applicationInput'
-import { getQuantityMeasure, listAvailableUnits, readUsage, type Usage } from './applicationUsage'
+import { readUsage, type Usage } from './applicationUsage'
 import type { IsoDate } from './dates'
 import {
-  createAreaSchema,
-  createDecimalSchema,
   createEntryDateSchema,
-  createNameSchema,
   createOptionalDecimalSchema,
   decimalInputSchema,
-  noteSchema,
   optionalNameSchema,
   type FieldSchema,
 } from './fieldSchemas'
 import type { Formatter } from './formatter'
 import { MAX_AMOUNT } from './limits'
-import type { Application, QuantityMode } from './records'
-import { getUnitLabel } from './units'
+import type { Application } from './records'
+import {
+  createUsageFieldSchemas,
+  findUnitError,
+  NO_NITROGEN_MESSAGE,
+  type RequiredMessages,
+} from './usageSchema'
 
 export interface ApplicationValues extends Pick<
   Application,
@@ -28,7 +28,8 @@ export interface ApplicationValues extends Pick<
   usage: Usage
 }
 
-const REQUIRED_QUANTITY_MESSAGES: Record<QuantityMode, string> = {
+const REQUIRED_MESSAGES: RequiredMessages = {
+  product: 'Choose what you applied.',
   amount: 'Enter how much you used.',
   productRate: 'Enter the rate you applied.',
   targetN: 'Enter the nitrogen you aimed for.',
@@ -40,16 +41,14 @@ function validateUsage(
   nPct: number,
   formatter: Formatter,
 ): { usage: Usage } | { message: string } {
-  const { unit } = input
-  if (!listAvailableUnits(input, formatter).includes(unit))
-    return { message: `Using ${getUnitLabel(unit)} needs the density. Choose another unit.` }
+  const unitError = findUnitError(input, formatter)
+  if (unitError) return { message: unitError }
 
   const usage = readUsage(input, formatter)
-  if (!usage && nPct === 0)
-    return { message: 'This product has no nitrogen. Enter an amount or a product rate.' }
+  if (!usage && nPct === 0) return { message: NO_NITROGEN_MESSAGE }
   if (!usage) return { message: 'A target N needs the density. Add it, or enter an amount.' }
   if (usage.amount > MAX_AMOUNT)
-    return { message: `That comes to more than ${formatter.formatAmount(MAX_AMOUNT, unit)}.` }
+    return { message: `That comes to more than ${formatter.formatAmount(MAX_AMOUNT, usage.unit)}.` }
   return { usage }
 }
 
@@ -59,26 +58,16 @@ export function createApplicationSchema(
   { formatter, today }: { formatter: Formatter; today: IsoDate },
 ): FieldSchema<ApplicationValues, ApplicationInput> {
   const { isAdHoc, type, productForm, quantityMode } = input
-  const carrierSchema = createOptionalDecimalSchema(formatter, {
-    measure: formatter.measures.carrier,
-  })
+  const hasCarrier = isSprayed(input)
   const fieldsSchema = z.object({
-    productId: z
-      .string()
-      .nullable()
-      .refine((productId) => isAdHoc || productId !== null, 'Choose what you applied.'),
-    productName: isAdHoc ? createNameSchema('Enter the product’s name.') : z.string(),
-    analysis: createAnalysisSchema(formatter),
+    ...createUsageFieldSchemas(input, {
+      formatter,
+      requiredMessages: REQUIRED_MESSAGES,
+      hasCarrier,
+    }),
     cost: isAdHoc ? createOptionalDecimalSchema(formatter, { min: 0 }) : decimalInputSchema,
     date: createEntryDateSchema(today),
-    area: createAreaSchema(formatter),
-    quantity: createDecimalSchema(formatter, {
-      measure: getQuantityMeasure(quantityMode, formatter),
-      requiredMessage: REQUIRED_QUANTITY_MESSAGES[quantityMode],
-    }),
-    carrierGalPer1k: isSprayed(input) ? carrierSchema : decimalInputSchema.transform(() => null),
-    spreaderSetting: isSprayed(input) ? z.string().transform(() => '') : optionalNameSchema,
-    note: noteSchema,
+    spreaderSetting: hasCarrier ? z.string().transform(() => '') : optionalNameSchema,
   })
 
   return z

@@ -115,13 +115,15 @@ it('rejects a target N for a product without nitrogen', () => {
     adHocProduct: { ...LIQUID_PRODUCT, nPct: 0 },
   })
 
-  expect(listMessages(result)).toEqual(['This product has no nitrogen. Enter a product rate.'])
+  expect(listMessages(result)).toEqual([
+    'This product has no nitrogen. Enter an amount or a product rate.',
+  ])
 })
 
 it('rejects a volume unit for a dry product without a density', () => {
   const result = parsePrefill({ ...PREFILL, quantityMode: 'productRate', unit: 'fl_oz' })
 
-  expect(listMessages(result)).toEqual(['Choose another unit, or add a density to use fl oz.'])
+  expect(listMessages(result)).toEqual(['Using fl oz needs the density. Choose another unit.'])
 })
 
 it.each(['', '1', '2.5', '53'])('rejects an occurrenceCount of "%s"', (occurrenceCount) => {

@@ -1,24 +1,23 @@
 import { z } from 'zod/v3'
 
-import { createAnalysisSchema } from './analysisInput'
-import { getQuantityMeasure, listAvailableUnits } from './applicationUsage'
 import { calculateRatePer1k } from './calculator'
 import {
-  createAreaSchema,
   createDecimalSchema,
-  createNameSchema,
-  createOptionalDecimalSchema,
   dateSchema,
   decimalInputSchema,
-  noteSchema,
   type DecimalInput,
   type FieldSchema,
 } from './fieldSchemas'
 import type { Formatter } from './formatter'
 import { MAX_AMOUNT } from './limits'
 import { hasCarrierField, type PlanFormInput } from './planInput'
-import type { AdHocProduct, PlannedApplication, QuantityMode } from './records'
-import { getUnitLabel } from './units'
+import type { AdHocProduct, PlannedApplication } from './records'
+import {
+  createUsageFieldSchemas,
+  findUnitError,
+  NO_NITROGEN_MESSAGE,
+  type RequiredMessages,
+} from './usageSchema'
 
 /** The fields that determine a plan's figures. */
 export interface PlanQuantity extends Pick<
@@ -37,7 +36,8 @@ export type PlanValues = PlanQuantity & Pick<PlannedApplication, 'type' | 'remin
 const MAX_INTERVAL_DAYS = 365
 const MAX_OCCURRENCE_COUNT = 52
 
-const REQUIRED_QUANTITY_MESSAGES: Record<QuantityMode, string> = {
+const REQUIRED_MESSAGES: RequiredMessages = {
+  product: 'Choose what you’ll apply.',
   amount: 'Enter how much you’ll use.',
   productRate: 'Enter the rate you’ll apply.',
   targetN: 'Enter the nitrogen you’re aiming for.',
@@ -61,14 +61,9 @@ function findQuantityError(
   plan: PlanQuantity,
   formatter: Formatter,
 ): string | null {
-  if (plan.rateUnit === 'lb_n') {
-    return plan.adHocProduct.nPct === 0
-      ? 'This product has no nitrogen. Enter a product rate.'
-      : null
-  }
-  if (!listAvailableUnits(input, formatter).includes(plan.rateUnit))
-    return `Choose another unit, or add a density to use ${getUnitLabel(plan.rateUnit)}.`
-  return plan.targetRate > MAX_AMOUNT ? 'That’s too much for this area.' : null
+  if (plan.rateUnit === 'lb_n') return plan.adHocProduct.nPct === 0 ? NO_NITROGEN_MESSAGE : null
+  if (plan.targetRate > MAX_AMOUNT) return 'That’s too much for this area.'
+  return findUnitError(input, formatter)
 }
 
 /** The rules depend on `input`, so that a field that is not on screen never blocks a save. */
@@ -76,31 +71,21 @@ export function createPlanSchema(
   input: PlanFormInput,
   formatter: Formatter,
 ): FieldSchema<PlanValues, PlanFormInput> {
-  const { isAdHoc, isRepeating, quantityMode } = input
-  const singleSchema = decimalInputSchema.transform(() => 1)
+  const { isRepeating, quantityMode } = input
+  const noRepetitionSchema = decimalInputSchema.transform(() => 1)
   const fieldsSchema = z.object({
-    date: dateSchema,
-    note: noteSchema,
-    productName: isAdHoc ? createNameSchema('Enter the product’s name.') : z.string(),
-    productId: z
-      .string()
-      .nullable()
-      .refine((id) => isAdHoc || id !== null, 'Choose what you’ll apply.'),
-    area: createAreaSchema(formatter),
-    analysis: createAnalysisSchema(formatter),
-    quantity: createDecimalSchema(formatter, {
-      requiredMessage: REQUIRED_QUANTITY_MESSAGES[quantityMode],
-      measure: getQuantityMeasure(quantityMode, formatter),
+    ...createUsageFieldSchemas(input, {
+      formatter,
+      requiredMessages: REQUIRED_MESSAGES,
+      hasCarrier: hasCarrierField(input),
     }),
-    carrierGalPer1k: hasCarrierField(input)
-      ? createOptionalDecimalSchema(formatter, { measure: formatter.measures.carrier })
-      : decimalInputSchema.transform(() => null),
+    date: dateSchema,
     intervalDays: isRepeating
       ? createIntegerSchema(formatter, { min: 1, max: MAX_INTERVAL_DAYS })
-      : singleSchema,
+      : noRepetitionSchema,
     occurrenceCount: isRepeating
       ? createIntegerSchema(formatter, { min: 2, max: MAX_OCCURRENCE_COUNT })
-      : singleSchema,
+      : noRepetitionSchema,
   })
 
   return z
