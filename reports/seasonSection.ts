@@ -1,6 +1,6 @@
 import type { ToneName } from '@/constants/colors'
 import type { CapStatus, ProductCapUsage } from '@/domain/caps'
-import { formatCapLimit, formatCapNumber, formatCapPercent } from '@/domain/capText'
+import { formatCapPercent, formatCapUsage } from '@/domain/capText'
 import { formatFullDate } from '@/domain/dateFormat'
 import type { IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
@@ -57,7 +57,7 @@ function renderCapRow(usage: ProductCapUsage, formatter: Formatter): Html {
   return html`
     <tr class="${tone}">
       <td>${product.name}</td>
-      <td>${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}</td>
+      <td>${formatCapUsage(usage, formatter)}</td>
       <td class="bar-cell">
         <div class="bar"><div style="width: ${Math.min(1, ratio) * 100}%"></div></div>
       </td>

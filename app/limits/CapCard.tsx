@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { Text } from '@/components/ui/Text'
 import type { CapTerms, CapUsage } from '@/domain/caps'
-import { formatCapBalance, formatCapLimit, formatCapNumber } from '@/domain/capText'
+import { formatCapBalance, formatCapUsage } from '@/domain/capText'
 import type { Product } from '@/domain/records'
 import { useIsCompact } from '@/hooks/useContentInsets'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -22,8 +22,7 @@ interface CapCardProps {
 export function CapCard({ product, usage, onPress }: CapCardProps): ReactNode {
   const formatter = useFormatter()
   const isCompact = useIsCompact()
-  const { cap, usedAmount } = usage
-  const usageText = `${formatCapNumber(usedAmount, cap, formatter)} of ${formatCapLimit(cap, formatter)}`
+  const usageText = formatCapUsage(usage, formatter)
   const balanceText = formatCapBalance(usage, formatter)
 
   const card = (
