@@ -6,10 +6,10 @@ import { ProductFields } from '@/components/applicationFields/ProductFields'
 import { QuantityFields } from '@/components/applicationFields/QuantityFields'
 import { TypeField } from '@/components/applicationFields/TypeField'
 import { FormScreen } from '@/components/form/FormScreen'
+import { useDeleteAction } from '@/components/form/useDeleteAction'
 import { Card } from '@/components/ui/Card'
 import type { ApplicationTarget } from '@/domain/applicationDraft'
 import type { ApplicationInput } from '@/domain/applicationInput'
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 
 import { DetailFields } from './DetailFields'
 import { PinnedPreview } from './PinnedPreview'
@@ -28,8 +28,8 @@ export function ApplicationEditor({ target, initialInput }: ApplicationEditorPro
   const form = useApplicationForm(initialInput)
   const partProps = { form, target }
   const saveValues = useSaveApplication(partProps)
-  const deleteWithUndo = useDeleteWithUndo()
   const { property, original } = target
+  const deleteAction = useDeleteAction(original, 'Application')
 
   return (
     <FormProvider {...form}>
@@ -39,12 +39,7 @@ export function ApplicationEditor({ target, initialInput }: ApplicationEditorPro
         form={form}
         saveLabel="Save application"
         onSave={saveValues}
-        deleteAction={
-          original && {
-            label: 'Delete application',
-            onDelete: () => deleteWithUndo(original, 'Application deleted'),
-          }
-        }
+        deleteAction={deleteAction}
         pinnedContent={<PinnedPreview {...partProps} />}
       >
         <TypeField />

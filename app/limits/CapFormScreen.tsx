@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 
 import { FormScreen } from '@/components/form/FormScreen'
+import { useDeleteAction } from '@/components/form/useDeleteAction'
 import type { SaveResult } from '@/components/form/useFormSave'
 import type { CapValues } from '@/domain/capInput'
 import { formatCapLimit } from '@/domain/capText'
 import { findRecord } from '@/domain/queries'
 import { getCapId } from '@/domain/recordIds'
 import { useAppStore, useDatabase } from '@/hooks/useAppStore'
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { useRequestConfirmation } from '@/hooks/useOverlay'
@@ -25,8 +25,8 @@ export function CapFormScreen({ route }: ScreenProps<'CapForm'>): ReactNode {
   const formatter = useFormatter()
   const property = useSelectedProperty()
   const requestConfirmation = useRequestConfirmation()
-  const deleteWithUndo = useDeleteWithUndo()
   const cap = useInitialRecord('cap', route.params?.capId)
+  const deleteAction = useDeleteAction(cap, 'Cap')
   const form = useCapForm(cap)
 
   async function saveCap({ product, ...terms }: CapValues): Promise<SaveResult> {
@@ -54,9 +54,7 @@ export function CapFormScreen({ route }: ScreenProps<'CapForm'>): ReactNode {
       form={form}
       saveLabel="Save cap"
       onSave={saveCap}
-      deleteAction={
-        cap && { label: 'Delete cap', onDelete: () => deleteWithUndo(cap, 'Cap deleted') }
-      }
+      deleteAction={deleteAction}
     >
       <CapFields form={form} isProductEditable={!cap} />
       <CapPreview control={form.control} />

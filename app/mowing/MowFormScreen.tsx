@@ -5,6 +5,7 @@ import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { SegmentedField } from '@/components/form/SegmentedField'
 import { NoteField } from '@/components/form/TextField'
+import { useDeleteAction } from '@/components/form/useDeleteAction'
 import type { SaveResult } from '@/components/form/useFormSave'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
@@ -13,7 +14,6 @@ import { getOwnedRecords } from '@/domain/queries'
 import { CLIPPINGS, type MowEntry } from '@/domain/records'
 import { findLatest } from '@/domain/sorting'
 import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 import type { AppState } from '@/store/appStore'
@@ -35,7 +35,7 @@ function findLastMow({ database, today }: AppState, propertyId: string): MowEntr
 function MowEditor({ mow }: { mow?: MowEntry }): ReactNode {
   const store = useAppStore()
   const property = useSelectedProperty()
-  const deleteWithUndo = useDeleteWithUndo()
+  const deleteAction = useDeleteAction(mow, 'Mow')
   const newId = useNewRecordId()
   const [previousMow] = useState(() =>
     mow ? undefined : findLastMow(store.getState(), property.id),
@@ -56,9 +56,7 @@ function MowEditor({ mow }: { mow?: MowEntry }): ReactNode {
       form={form}
       saveLabel="Save mow"
       onSave={saveMow}
-      deleteAction={
-        mow && { label: 'Delete mow', onDelete: () => deleteWithUndo(mow, 'Mow deleted') }
-      }
+      deleteAction={deleteAction}
     >
       <HeightCard control={form.control} previousMow={previousMow} />
       <Card>

@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form'
 import { DeletedRecordScreen } from '@/components/DeletedRecordScreen'
 import { FormScreen } from '@/components/form/FormScreen'
 import { NoteField } from '@/components/form/TextField'
+import { useDeleteAction } from '@/components/form/useDeleteAction'
 import type { SaveResult } from '@/components/form/useFormSave'
 import { Card } from '@/components/ui/Card'
 import { createPlanInput, toPlanInput } from '@/domain/planInput'
@@ -11,7 +12,6 @@ import type { PlanValues } from '@/domain/planValidation'
 import type { ApplicationPrefill } from '@/domain/prefill'
 import type { PlannedApplication } from '@/domain/records'
 import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -32,7 +32,7 @@ function PlanEditor({ original, prefill }: PlanEditorProps): ReactNode {
   const store = useAppStore()
   const formatter = useFormatter()
   const property = useSelectedProperty()
-  const deleteWithUndo = useDeleteWithUndo()
+  const deleteAction = useDeleteAction(original, 'Plan')
   const { addToCalendar } = useCalendarActions()
   const newId = useNewRecordId()
   const [initialInput] = useState(() => {
@@ -60,12 +60,7 @@ function PlanEditor({ original, prefill }: PlanEditorProps): ReactNode {
         form={form}
         saveLabel="Save plan"
         onSave={saveValues}
-        deleteAction={
-          original && {
-            label: 'Delete plan',
-            onDelete: () => deleteWithUndo(original, 'Plan deleted'),
-          }
-        }
+        deleteAction={deleteAction}
         pinnedContent={<PinnedAmount form={form} target={target} />}
       >
         <PlanFields form={form} target={target} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 
 import { SaveButton } from './SaveButton'
+import type { DeleteAction } from './useDeleteAction'
 import { useDiscardGuard } from './useDiscardGuard'
 import { useFormSave, type SaveResult } from './useFormSave'
 import { StackHeader } from '../ui/Headers'
@@ -16,8 +17,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   saveLabel: string
   /** Rejects when the write fails. The screen closes after a save. */
   onSave(values: Output): Promise<SaveResult>
-  /** `onDelete` resolves with whether the record was deleted, which closes the screen. */
-  deleteAction?: { label: string; onDelete(): Promise<boolean> }
+  deleteAction?: DeleteAction
   /** A live result that stays above the save button and the keyboard. */
   pinnedContent?: ReactNode
   children: ReactNode
