@@ -57,6 +57,11 @@ function getRequiredDecimals(value: number): number {
   return Math.min(MAX_DECIMALS, 2 - Math.floor(Math.log10(magnitude)))
 }
 
+/** Hermes on iOS rounds a tie to the even digit (0.125 to 0.12); Android rounds it away from 0. */
+function avoidRoundingTie(value: number): number {
+  return Number.isInteger(value) ? value : value * (1 + Number.EPSILON)
+}
+
 export function createFormatter(settings: FormatSettings): Formatter {
   const measures = MEASURES[settings.unitSystem]
   // These two locales print the Latin digits and separators that `parseDecimal` reads back.
@@ -64,7 +69,7 @@ export function createFormatter(settings: FormatSettings): Formatter {
 
   function formatDecimal(value: number, maxDecimals: number, minDecimals = 0): string {
     const options = { minimumFractionDigits: minDecimals, maximumFractionDigits: maxDecimals }
-    const text = getNumberFormat(numberLocale, options).format(Math.abs(value))
+    const text = getNumberFormat(numberLocale, options).format(avoidRoundingTie(Math.abs(value)))
     return value < 0 && /[1-9]/.test(text) ? `−${text}` : text
   }
 
@@ -82,7 +87,7 @@ export function createFormatter(settings: FormatSettings): Formatter {
       currency: settings.currencyCode,
       maximumFractionDigits,
     } as const
-    return getNumberFormat(settings.languageTag, options).format(value)
+    return getNumberFormat(settings.languageTag, options).format(avoidRoundingTie(value))
   }
 
   return {
