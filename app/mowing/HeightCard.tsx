@@ -79,7 +79,13 @@ export function HeightCard({
         />
       </Row>
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" align="center">
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          color="danger"
+          align="center"
+        >
           {error}
         </Text>
       )}

@@ -57,7 +57,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
         />
         <Text
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="section"
           align="center"
           style={styles.cell}

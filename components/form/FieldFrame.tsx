@@ -26,7 +26,7 @@ export function FieldFrame({ isFocused, error, hint, children }: FieldFrameProps
       {!!error && (
         <Text
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="danger"
           style={styles.message}
