@@ -21,6 +21,9 @@ export const RADIUS = {
 
 export const MIN_TOUCH_SIZE = 44
 
+/** The largest factor by which the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 2
+
 /** Content is a centred column of this width on tablets. */
 export const MAX_CONTENT_WIDTH = 600
 

@@ -3,8 +3,10 @@ import { registerRootComponent } from 'expo'
 import { App } from '@/app/App'
 
 import { createDevServices } from './createDevServices'
+import { hideInputOutline } from './hideInputOutline'
 import { suppressClickAfterDrag } from './suppressClickAfterDrag'
 
+hideInputOutline()
 suppressClickAfterDrag()
 
 const services = createDevServices(new URLSearchParams(window.location.search))

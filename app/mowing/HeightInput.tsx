@@ -75,8 +75,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.figureLarge.fontSize,
     textAlign: 'center',
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   smallerInput: { fontSize: TYPOGRAPHY.figureMedium.fontSize },
 }))

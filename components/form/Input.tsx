@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react'
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native'
 
-import { SPACING, TYPOGRAPHY } from '@/constants/theme'
+import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/theme'
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
 import { FieldFrame } from './FieldFrame'
@@ -17,8 +17,6 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   isLarge?: boolean
   ref?: Ref<TextInput>
 }
-
-const MAX_FONT_SCALE = 2
 
 /** A labelled text input that is not bound to a form. The input covers the box, label included. */
 export function Input({
@@ -90,13 +88,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: TYPOGRAPHY.control.fontFamily,
     fontSize: TYPOGRAPHY.control.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   largeInput: { fontFamily: TYPOGRAPHY.figure.fontFamily, fontSize: TYPOGRAPHY.figure.fontSize },
   emptyInput: { fontFamily: TYPOGRAPHY.body.fontFamily },
+  // No maximum height: text that scrolled inside the input would pass over the label.
   multilineInput: {
-    maxHeight: 160,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     textAlignVertical: 'top',
   },

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
 import type { Colors, ToneName } from '@/constants/colors'
-import { TYPOGRAPHY } from '@/constants/theme'
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/theme'
 import { useTheme } from '@/hooks/useTheme'
 
 export type TextVariant = keyof typeof TYPOGRAPHY
@@ -15,11 +15,13 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right'
   /** Equal-width digits, for columns and live figures. */
   isTabular?: boolean
+  ref?: Ref<NativeText>
 }
 
 /** Text that is already large grows less, so that a figure stays on one line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
+  sheetTitle: 1.6,
   figureLarge: 1.25,
   figureMedium: 1.4,
   figure: 1.6,
@@ -38,7 +40,7 @@ export function Text({
   const { colors, tones } = useTheme()
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: tone ? tones[tone].color : colors[color], textAlign: align },
