@@ -16,6 +16,10 @@ export function getSeasonWindow(date: IsoDate, seasonStartMonth: number): DateRa
   return getSeasonWindowForYear(getSeasonStartYear(date, seasonStartMonth), seasonStartMonth)
 }
 
+export function getPreviousSeason({ startDate }: DateRange): DateRange {
+  return { startDate: addToDate(startDate, -1, 'year'), endDate: addToDate(startDate, -1, 'day') }
+}
+
 /** Returns "2027" for a calendar-year season and "2027–28" for any other. */
 export function getSeasonLabel({ startDate, endDate }: DateRange): string {
   const startYear = startDate.slice(0, 4)

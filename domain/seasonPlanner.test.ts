@@ -56,6 +56,12 @@ it('suggests dates that keep 14 days from a planned application', () => {
   })
 })
 
+it('ignores a previous season that is too short for the applications', () => {
+  const existingDates = { plannedDates: [], previousSeasonDates: ['2026-11-01', '2026-11-20'] }
+
+  expect(suggestProposalDates(2, RANGE, existingDates).firstDate).toBe('2027-09-11')
+})
+
 it('suggests dates inside the range and 14 days apart whenever the applications fit', () => {
   const inputs = fc.record({
     applicationCount: fc.integer({ min: 1, max: 10 }),

@@ -57,10 +57,12 @@ export function createProposal(
   }
 }
 
-/** The dates of the applications and plans that the season already has. */
+/** The dates of the property's applications and plans that add nitrogen. */
 export interface ExistingDates {
   lastAppliedDate?: IsoDate
   plannedDates: IsoDate[]
+  /** Oldest first. */
+  previousSeasonDates?: IsoDate[]
 }
 
 /** Returns the first existing application that is under `MIN_INTERVAL_DAYS` from one of `dates`. */
@@ -75,26 +77,48 @@ export function findConflictingDate(
 }
 
 /**
- * Starts `SUGGESTED_INTERVAL_DAYS` after the last applied application, or later if that avoids the
- * planned ones, and keeps that interval as far as `range` allows. The dates are valid whenever
+ * Returns the range from the first to the last of `previousSeasonDates`, one year later. It stands
+ * for the months in which the grass grows, in either hemisphere. Null when it is too short for
+ * `applicationCount` applications at `SUGGESTED_INTERVAL_DAYS`.
+ */
+function getGrowingRange(
+  previousSeasonDates: readonly IsoDate[],
+  applicationCount: number,
+): DateRange | null {
+  const firstDate = previousSeasonDates.at(0)
+  const lastDate = previousSeasonDates.at(-1)
+  if (!firstDate || !lastDate) return null
+  const requiredDays = (applicationCount - 1) * SUGGESTED_INTERVAL_DAYS
+  if (countDaysBetween(firstDate, lastDate) < requiredDays) return null
+  return { startDate: addToDate(firstDate, 1, 'year'), endDate: addToDate(lastDate, 1, 'year') }
+}
+
+/**
+ * Starts inside the growing range and `SUGGESTED_INTERVAL_DAYS` after the latest application, or
+ * later if that avoids the plans. Ends with the growing range, or later to keep that interval as
+ * far as `range` allows. The dates are valid whenever
  * `countPossibleApplications(range) >= applicationCount`.
  */
 export function suggestProposalDates(
   applicationCount: number,
   { startDate, endDate }: DateRange,
-  { lastAppliedDate, plannedDates }: ExistingDates,
+  { lastAppliedDate, plannedDates, previousSeasonDates = [] }: ExistingDates,
 ): ProposalDates {
-  // Offsets count days from `startDate`.
-  const endOffset = countDaysBetween(startDate, endDate)
-  const plannedOffsets = plannedDates.map((date) => countDaysBetween(startDate, date))
-  const preferredOffset = lastAppliedDate
-    ? countDaysBetween(startDate, lastAppliedDate) + SUGGESTED_INTERVAL_DAYS
-    : 0
+  const getOffset = (date: IsoDate): number => countDaysBetween(startDate, date)
+  const growingRange = getGrowingRange(previousSeasonDates, applicationCount)
+  const endOffset = getOffset(endDate)
+  const growingEndOffset = growingRange ? getOffset(growingRange.endDate) : 0
+  const plannedOffsets = plannedDates.map(getOffset)
+  const preferredOffset = Math.max(
+    lastAppliedDate ? getOffset(lastAppliedDate) + SUGGESTED_INTERVAL_DAYS : 0,
+    growingRange ? getOffset(growingRange.startDate) : 0,
+  )
   const maxOffset = endOffset - (applicationCount - 1) * MIN_INTERVAL_DAYS
   const minOffset = Math.max(0, Math.min(preferredOffset, maxOffset))
 
   function getSpanDays(firstOffset: number): number {
-    return Math.min(endOffset - firstOffset, (applicationCount - 1) * SUGGESTED_INTERVAL_DAYS)
+    const suggestedOffset = firstOffset + (applicationCount - 1) * SUGGESTED_INTERVAL_DAYS
+    return Math.min(endOffset, Math.max(suggestedOffset, growingEndOffset)) - firstOffset
   }
   function hasConflict(firstOffset: number): boolean {
     return listDayOffsets(applicationCount, getSpanDays(firstOffset)).some((dayOffset) =>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { getOwnedRecords } from '@/domain/queries'
+import { createApplicationAtRate } from '@/test/createSeasonSummary'
 import { readStoredDatabase } from '@/test/createTestServices'
 import {
   createPlan,
@@ -51,6 +52,32 @@ it('counts what is already planned', async () => {
   await openPlanner({ records: [createProduct(), createPlan({ targetRate: 1.5 })] })
 
   expect(screen.getByRole('button', { name: 'Save 1 plan' })).toBeVisible()
+})
+
+it('proposes the dates of the previous season in January', async () => {
+  const previousApplications = ['2027-04-10', '2027-10-20'].map((date) =>
+    createApplicationAtRate(1, date),
+  )
+  const services = await openPlanner({
+    goal: 2,
+    today: '2028-01-01',
+    records: [createProduct(), ...previousApplications],
+  })
+
+  await pressButton('Save 2 plans')
+
+  expect((await readStoredPlans(services)).map(({ date }) => date)).toEqual([
+    '2028-04-10',
+    '2028-10-20',
+  ])
+})
+
+it('starts four weeks after an application at the end of the previous season', async () => {
+  const records = [createProduct(), createApplicationAtRate(1, '2027-12-28')]
+
+  await openPlanner({ today: '2028-01-01', records })
+
+  expect(screen.getByRole('button', { name: 'First feeding, Jan 25' })).toBeVisible()
 })
 
 it('creates no duplicates when an interrupted save is repeated', async () => {

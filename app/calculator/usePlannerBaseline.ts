@@ -1,4 +1,5 @@
 import { getGoalProgress, type GoalProgress } from '@/domain/goals'
+import { getPreviousSeason } from '@/domain/season'
 import type { ExistingDates } from '@/domain/seasonPlanner'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
@@ -15,6 +16,10 @@ export interface PlannerBaseline extends SeasonSummary {
 /** Leaves out the plans of `batchId`, so a partly written save does not change the proposal. */
 export function usePlannerBaseline(batchId: string): PlannerBaseline {
   const summary = useSeasonSummary(useCurrentSeason())
+  const previousSummary = useSeasonSummary(getPreviousSeason(summary.season))
+  const previousSeasonDates = previousSummary.contributions.map(
+    ({ application }) => application.date,
+  )
   const plannedContributions = summary.plannedContributions.filter(
     ({ plan }) => !isPlanInBatch(plan.id, batchId),
   )
@@ -29,8 +34,9 @@ export function usePlannerBaseline(batchId: string): PlannerBaseline {
     plannedLbPer1k,
     projectedLbPer1k,
     existingDates: {
-      lastAppliedDate: summary.contributions.at(-1)?.application.date,
+      lastAppliedDate: summary.contributions.at(-1)?.application.date ?? previousSeasonDates.at(-1),
       plannedDates: plannedContributions.map(({ plan }) => plan.date),
+      previousSeasonDates,
     },
     projectedProgress: getGoalProgress(projectedLbPer1k, summary.goalLbPer1k),
   }
