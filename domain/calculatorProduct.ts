@@ -1,7 +1,7 @@
 import { calculateRatePer1k } from './calculator'
 import type { CalculatorInput } from './calculatorInput'
 import type { Database } from './database'
-import { isBlank } from './fieldSchemas'
+import { isBlank, type DecimalInput } from './fieldSchemas'
 import type { UnitSystem } from './measures'
 import { getDefaultUnit } from './products'
 import { getProductApplications } from './queries'
@@ -35,8 +35,9 @@ function findLatestRate(database: Database, product: Product, unit: Unit): numbe
 }
 
 /**
- * Returns the quantity fields after `product` is chosen. A typed rate stays, unless its unit has
- * the wrong dimension. Any other rate becomes that of the product's latest application.
+ * Returns the quantity fields after `product` is chosen. A typed rate stays, unless it was typed
+ * for another product or its unit has the wrong dimension. Any other rate becomes that of the
+ * product's latest application.
  */
 export function getProductQuantityInput(
   database: Database,
@@ -46,9 +47,20 @@ export function getProductQuantityInput(
 ): Pick<CalculatorInput, 'quantityMode' | 'rate' | 'unit'> {
   const quantityMode = product.nPct === 0 ? 'productRate' : input.quantityMode
   const isRateTyped = typeof input.rate === 'string' && !isBlank(input.rate)
-  if (isRateTyped && getDimension(input.unit) === getDimension(product.unit))
+  const isOtherProduct = input.productId !== null && input.productId !== product.id
+  if (isRateTyped && !isOtherProduct && getDimension(input.unit) === getDimension(product.unit))
     return { quantityMode, rate: input.rate, unit: input.unit }
 
   const unit = getRateUnit(product, input.mode, unitSystem)
   return { quantityMode, rate: findLatestRate(database, product, unit) ?? '', unit }
+}
+
+/** A new unit converts a stored rate, or clears it without a needed density. A typed rate stays. */
+export function getRateInUnit(
+  { rate, unit }: Pick<CalculatorInput, 'rate' | 'unit'>,
+  toUnit: Unit,
+  densityLbPerGal: number | null | undefined,
+): DecimalInput {
+  if (typeof rate === 'string') return rate
+  return convertAmount({ amount: rate, fromUnit: unit, toUnit, densityLbPerGal }) ?? ''
 }

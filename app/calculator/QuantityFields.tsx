@@ -7,9 +7,10 @@ import { toUnitOptions, UnitButton } from '@/components/form/UnitButton'
 import { Grid } from '@/components/ui/Grid'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { getRateMeasure } from '@/domain/calculatorInput'
+import { getRateInUnit } from '@/domain/calculatorProduct'
 import { listUnitsForForm } from '@/domain/products'
 import type { Product } from '@/domain/records'
-import { getConvertibleUnits } from '@/domain/units'
+import { getConvertibleUnits, type Unit } from '@/domain/units'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { updateFields, type CalculatorForm } from './useCalculatorForm'
@@ -41,6 +42,11 @@ function RateFields({ form, product }: QuantityFieldsProps): ReactNode {
       ? getConvertibleUnits(product.unit, product.densityLbPerGal)
       : listUnitsForForm(mode)
 
+  function selectUnit(nextUnit: Unit): void {
+    const rate = getRateInUnit(form.getValues(), nextUnit, product?.densityLbPerGal)
+    updateFields(form, { rate, unit: nextUnit })
+  }
+
   return (
     <Grid>
       <DecimalField
@@ -53,7 +59,7 @@ function RateFields({ form, product }: QuantityFieldsProps): ReactNode {
             title="Unit"
             options={toUnitOptions([...new Set([...units, unit])])}
             value={unit}
-            onChange={(nextUnit) => updateFields(form, { unit: nextUnit })}
+            onChange={selectUnit}
           />
         }
       />

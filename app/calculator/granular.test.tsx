@@ -65,6 +65,52 @@ it('starts the product rate from the latest application', async () => {
   expect(screen.getByLabelText('Rate')).toHaveDisplayValue('3')
 })
 
+it('converts the rate of the latest application to a new unit', async () => {
+  await openCalculator([createProduct(), createApplication({ amount: 15 })])
+  await selectProduct()
+  await selectOption('Product rate')
+
+  await pressButton('Unit, lb')
+  await selectOption(/^oz/)
+
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('48')
+})
+
+it('keeps a typed rate when the first product is chosen', async () => {
+  await openCalculator([createProduct()])
+  await selectOption('Product rate')
+  await fillField('Rate', '4')
+
+  await selectProduct()
+
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('4')
+})
+
+it('clears a typed rate when the product is replaced', async () => {
+  await openCalculator([createProduct(), createProduct({ id: 'product-2', name: 'Urea' })])
+  await selectProduct()
+  await selectOption('Product rate')
+  await fillField('Rate', '4')
+
+  await pressButton(/^Product \(optional\)/)
+  await selectOption(/^Urea/)
+
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('')
+})
+
+it('clears a typed target when the unit system changes', async () => {
+  await openCalculator()
+  await fillField('Target nitrogen', '1')
+
+  await openTab('Dashboard')
+  await pressButton('Settings')
+  await selectOption('Metric')
+  await pressButton('Back')
+  await openTab('Calculator')
+
+  expect(screen.getByLabelText('Target nitrogen')).toHaveDisplayValue('')
+})
+
 it('gives the nitrogen rate of a product rate', async () => {
   await openCalculator()
   await selectOption('Product rate')

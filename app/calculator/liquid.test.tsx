@@ -29,6 +29,17 @@ it('converts a rate per acre', async () => {
   expect(screen.getByText('4')).toBeVisible()
 })
 
+it('converts a rate per hectare', async () => {
+  await openLiquidCalculator({ locale: GERMAN_LOCALE })
+  await pressButton('Per, 100 m²')
+  await selectOption('hectare')
+
+  await fillField('Rate', '1600')
+  await fillField('Area', '500')
+
+  expect(screen.getByText('80')).toBeVisible()
+})
+
 it('gives the published 34 ml for 40 ml per 100 m² on 85 m²', async () => {
   await openLiquidCalculator({ locale: GERMAN_LOCALE })
 
@@ -100,6 +111,18 @@ it('divides the mix into full tanks and a partial tank', async () => {
   expect(screen.getByText('2 full tanks')).toBeVisible()
   expect(screen.getByText('6 fl oz each')).toBeVisible()
   expect(screen.getByText('1 gal of water for 1,000 sq ft')).toBeVisible()
+})
+
+it('has no partial tank when a metric mix fills its tanks exactly', async () => {
+  await openLiquidCalculator({ locale: GERMAN_LOCALE })
+
+  await fillField('Rate', '10')
+  await fillField('Area', '700')
+  await fillField('Carrier', '3')
+  await fillField('Tank size', '7')
+
+  expect(screen.getByText('3 full tanks')).toBeVisible()
+  expect(screen.queryByText('Last tank')).toBeNull()
 })
 
 it('keeps a typed area when the mode changes', async () => {
