@@ -8,6 +8,7 @@ import type { CalculatorValues } from '@/domain/calculatorInput'
 import { createCalculatorPrefill } from '@/domain/calculatorPrefill'
 import { findRecord } from '@/domain/queries'
 import { useAppStore } from '@/hooks/useAppStore'
+import { useShowToast } from '@/hooks/useOverlay'
 import { useRunWrite } from '@/hooks/useRunWrite'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 import { setProductDensity } from '@/store/densityActions'
@@ -19,6 +20,7 @@ export function ResultActions({ form }: { form: CalculatorForm }): ReactNode {
   const store = useAppStore()
   const property = useSelectedProperty()
   const runWrite = useRunWrite()
+  const showToast = useShowToast()
 
   async function openPrefilledForm(
     routeName: 'ApplicationForm' | 'PlanForm',
@@ -29,6 +31,7 @@ export function ResultActions({ form }: { form: CalculatorForm }): ReactNode {
     // The next form reads the density from the product, so a typed one is stored first.
     if (product?.densityLbPerGal === null && values.densityLbPerGal !== null) {
       if (!(await runWrite(setProductDensity(store, product, values.densityLbPerGal)))) return
+      showToast({ message: `Density saved to ${product.name}` })
     }
     navigation.navigate(routeName, { prefill: createCalculatorPrefill(values, product, property) })
   }

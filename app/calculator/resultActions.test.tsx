@@ -85,17 +85,32 @@ it('plans a spray with its product, type, rate, area and carrier', async () => {
   ])
 })
 
-it('carries over a density that the product lacked', async () => {
-  const services = await openCalculator([createProduct({ form: 'liquid', unit: 'gal', nPct: 20 })])
-  await selectLiquidProduct()
-  await selectOption('Target N')
-  await fillField('Target nitrogen', '0.2')
-  await fillField('Density', '10')
+describe('with a density that the product lacked', () => {
+  async function logWithDensity() {
+    const services = await openCalculator([
+      createProduct({ form: 'liquid', unit: 'gal', nPct: 20 }),
+    ])
+    await selectLiquidProduct()
+    await selectOption('Target N')
+    await fillField('Target nitrogen', '0.2')
+    await fillField('Density', '10')
+    await pressButton('Log it now')
+    return services
+  }
 
-  await pressButton('Log it now')
-  await pressButton('Save application')
+  it('carries the density over', async () => {
+    const services = await logWithDensity()
 
-  expect(await readStoredRecords(services, 'application')).toMatchObject([
-    { productId: PRODUCT_ID, densityLbPerGal: 10, amount: expect.closeTo(64), unit: 'fl_oz' },
-  ])
+    await pressButton('Save application')
+
+    expect(await readStoredRecords(services, 'application')).toMatchObject([
+      { productId: PRODUCT_ID, densityLbPerGal: 10, amount: expect.closeTo(64), unit: 'fl_oz' },
+    ])
+  })
+
+  it('says that the product now has it', async () => {
+    await logWithDensity()
+
+    expect(screen.getByText('Density saved to Turf food 24-0-6')).toBeVisible()
+  })
 })
