@@ -93,3 +93,34 @@ it('stays open when the write of the product fails after that of its application
 
   expect(screen.getByText('Not saved')).toBeVisible()
 })
+
+describe('dismissing the sheet', () => {
+  async function dismissWithDensity(text) {
+    await openDensitySheet(INVENTORY_RECORDS)
+    await fillField('Density of Liquid', text)
+    await pressButton('Dismiss')
+  }
+
+  it('needs no confirmation without typed text', async () => {
+    await dismissWithDensity('')
+
+    expect(screen.getByRole('button', { name: 'Add density' })).toBeVisible()
+    expect(screen.queryByText('Discard the density?')).toBeNull()
+  })
+
+  it('keeps the typed text after "Keep editing"', async () => {
+    await dismissWithDensity('10')
+
+    await pressButton('Keep editing')
+
+    expect(screen.getByLabelText('Density of Liquid')).toHaveDisplayValue('10')
+  })
+
+  it('closes it after "Discard"', async () => {
+    await dismissWithDensity('10')
+
+    await pressButton('Discard')
+
+    expect(screen.queryByLabelText('Density of Liquid')).toBeNull()
+  })
+})

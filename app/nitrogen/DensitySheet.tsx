@@ -23,6 +23,7 @@ import { listUncountedProducts } from '@/domain/seasonBreakdown'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useAppStore, useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useRequestConfirmation } from '@/hooks/useOverlay'
 import { saveMissingDensity } from '@/store/nitrogenActions'
 
 interface DensityValues {
@@ -53,6 +54,8 @@ export function DensitySheet({ summary, onClose }: DensitySheetProps): ReactNode
   const store = useAppStore()
   const database = useDatabase()
   const formatter = useFormatter()
+  const requestConfirmation = useRequestConfirmation()
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   // The list is fixed at opening, because each saved density removes its product from `summary`.
   const [products] = useState(() => listUncountedProducts(summary))
   const form = useForm({
@@ -76,8 +79,23 @@ export function DensitySheet({ summary, onClose }: DensitySheetProps): ReactNode
   }
   const { status, submitForm } = useFormSave({ form, onSave: saveDensities, onSaved: onClose })
 
+  // A swipe has already closed the sheet, so it is unmounted here and opens again on "Keep editing".
+  async function confirmDiscard(): Promise<void> {
+    setIsConfirmingDiscard(true)
+    const result = await requestConfirmation({
+      title: 'Discard the density?',
+      message: 'It hasn’t been saved, so these feedings won’t be counted.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    })
+    if (result === 'confirmed') onClose()
+    else setIsConfirmingDiscard(false)
+  }
+
+  if (isConfirmingDiscard) return null
   return (
-    <Sheet title="Add the density" onClose={onClose}>
+    <Sheet title="Add the density" onClose={form.formState.isDirty ? confirmDiscard : onClose}>
       <Text color="textSecondary">
         A liquid’s nitrogen is counted by weight. The density is on its label or safety data sheet.
       </Text>
