@@ -34,7 +34,7 @@ export function CapFields({ form, isProductEditable }: CapFieldsProps): ReactNod
   const [isUnitChosen, setIsUnitChosen] = useState(false)
 
   const product = findRecord(useDatabase(), 'product', productField.value)
-  const productUnits = product ? getConvertibleUnits(product.unit, product.densityLbPerGal) : UNITS
+  const productUnits = product ? getConvertibleUnits(product.unit) : UNITS
   const areaLabel = formatter.measures.productRate.label
 
   function setUnit(nextUnit: Unit): void {

@@ -119,6 +119,17 @@ describe('cap form', () => {
     expect(screen.getByText('Choose the product to cap.')).toBeVisible()
   })
 
+  it('offers no weight unit for a liquid that has a density', async () => {
+    const product = createProduct({ ...LIQUID, name: 'T-Nex', densityLbPerGal: 9 })
+    await renderApp({ records: [createProperty(), product, CAP] })
+    await openEditCapForm()
+
+    await pressButton('Unit, fl oz')
+
+    expect(screen.getByRole('radio', { name: /^ml/ })).toBeVisible()
+    expect(screen.queryByRole('radio', { name: /^lb/ })).toBeNull()
+  })
+
   it('rejects a unit of the wrong dimension with the reason', async () => {
     const services = await renderWithRecords([])
     await openNewCapForm()
