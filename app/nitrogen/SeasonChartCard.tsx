@@ -7,14 +7,12 @@ import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
-import { addToDate } from '@/domain/dates'
-import { getSeasonLabel, getSeasonWindow } from '@/domain/season'
+import { getPreviousSeason, getSeasonLabel } from '@/domain/season'
 import { createSeasonChart } from '@/domain/seasonChart'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
-import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 
 import { describeChart, describeStep, describeTotal, describeYearOverYear } from './seasonText'
 
@@ -24,10 +22,7 @@ const CHART_ASPECT_RATIO = 2.2
 export function SeasonChartCard({ summary }: { summary: SeasonSummary }): ReactNode {
   const formatter = useFormatter()
   const today = useToday()
-  const { seasonStartMonth } = useSelectedProperty()
-  const previousSummary = useSeasonSummary(
-    getSeasonWindow(addToDate(summary.season.startDate, -1, 'day'), seasonStartMonth),
-  )
+  const previousSummary = useSeasonSummary(getPreviousSeason(summary.season))
   const width = useChartWidth()
   const height = Math.max(MIN_CHART_HEIGHT, width / CHART_ASPECT_RATIO)
   const unitScale = formatter.measures.nitrogenRate.scale
@@ -67,7 +62,7 @@ export function SeasonChartCard({ summary }: { summary: SeasonSummary }): ReactN
         {chart.previousPath && (
           <LegendItem symbol="previous" label={getSeasonLabel(previousSummary.season)} />
         )}
-        {chart.todayPoint && <LegendItem symbol="point" label="Today" />}
+        {chart.todayPoint && <LegendItem symbol="today" label="Today" />}
       </ChartLegend>
     </Card>
   )

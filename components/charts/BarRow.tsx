@@ -44,7 +44,7 @@ export function BarRow(props: BarRowProps): ReactNode {
           <View style={[styles.marker, { left: `${(markerValue / maxValue) * 100}%` }]} />
         )}
       </View>
-      <Row justify="space-between" isWrapping>
+      <Row justify="space-between" align="flex-start">
         <Text variant="caption" color="textSecondary" style={styles.shrink}>
           {caption}
         </Text>

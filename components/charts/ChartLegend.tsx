@@ -1,27 +1,34 @@
 import type { ReactNode } from 'react'
-import Svg, { Circle, Path } from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
 
 import { useTheme } from '@/hooks/useTheme'
 
 import { getSeriesStyle, type SeriesName } from './seriesStyles'
+import { TODAY_MARKER_RADIUS, TodayMarker } from './TodayMarker'
 import { Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
+
+const SYMBOL_SIZE = 2 * TODAY_MARKER_RADIUS
+const SYMBOL_CENTER = SYMBOL_SIZE / 2
 
 export function LegendItem({
   label,
   symbol,
 }: {
   label: string
-  symbol: SeriesName | 'point'
+  symbol: SeriesName | 'today'
 }): ReactNode {
   const { colors } = useTheme()
   return (
     <Row gap="xs">
-      <Svg width={symbol === 'point' ? 10 : 18} height={10}>
-        {symbol === 'point' ? (
-          <Circle cx={5} cy={5} r={4} fill={colors.primary} />
+      <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
+        {symbol === 'today' ? (
+          <TodayMarker x={SYMBOL_CENTER} y={SYMBOL_CENTER} />
         ) : (
-          <Path d="M2 5H16" {...getSeriesStyle(symbol, colors)} />
+          <Path
+            d={`M1.5 ${SYMBOL_CENTER}H${SYMBOL_SIZE - 1.5}`}
+            {...getSeriesStyle(symbol, colors)}
+          />
         )}
       </Svg>
       <Text variant="caption" color="textSecondary">

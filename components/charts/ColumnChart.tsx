@@ -22,6 +22,18 @@ interface ColumnChartProps {
 const MAX_BAR_HEIGHT = 84
 const MIN_BAR_HEIGHT = 3
 const LABEL_CHARACTER_WIDTH = 6.2
+const LABEL_HEIGHT = 12
+
+/** Returns the column width that keeps figures apart. Two that are side by side also need a gap. */
+function getRequiredColumnWidth(columns: readonly ChartColumn[], maxValue: number): number {
+  const maxLabelLength = Math.max(...columns.map(({ valueText }) => valueText.length))
+  const hasAdjacentLabels = columns.some(({ value }, index) => {
+    const nextValue = columns[index + 1]?.value ?? 0
+    const heightDifference = (Math.abs(value - nextValue) / maxValue) * MAX_BAR_HEIGHT
+    return value > 0 && nextValue > 0 && heightDifference < LABEL_HEIGHT
+  })
+  return maxLabelLength * LABEL_CHARACTER_WIDTH + (hasAdjacentLabels ? SPACING.xs : 0)
+}
 
 /** Columns on one scale. They wrap to a second line when their figures would touch. */
 export function ColumnChart({ columns, accessibilityLabel }: ColumnChartProps): ReactNode {
@@ -29,8 +41,8 @@ export function ColumnChart({ columns, accessibilityLabel }: ColumnChartProps): 
   const chartWidth = useChartWidth()
   const { fontScale } = useWindowDimensions()
   const maxValue = Math.max(...columns.map(({ value }) => value))
-  const maxLabelLength = Math.max(...columns.map(({ valueText }) => valueText.length))
-  const isWrapped = maxLabelLength * LABEL_CHARACTER_WIDTH * fontScale > chartWidth / columns.length
+  const isWrapped =
+    getRequiredColumnWidth(columns, maxValue) * fontScale > chartWidth / columns.length
   const splitIndex = Math.ceil(columns.length / 2)
   const lines = isWrapped ? [columns.slice(0, splitIndex), columns.slice(splitIndex)] : [columns]
 
@@ -70,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   value: { alignSelf: 'stretch', marginHorizontal: -SPACING.sm },
   bar: {
     width: '66%',
+    maxWidth: 28,
     minHeight: MIN_BAR_HEIGHT,
     borderRadius: 6,
     backgroundColor: colors.border,

@@ -6,6 +6,7 @@ import Svg, { Circle, Line } from 'react-native-svg'
 import type { ChartStep, SeasonChart } from '@/domain/seasonChart'
 import { useTheme } from '@/hooks/useTheme'
 
+import { GoalLabel } from './GoalLabel'
 import { SeasonChartLayers } from './SeasonChartLayers'
 import { StepTooltip, type StepDescription } from './StepTooltip'
 import { useStepSelection } from './useStepSelection'
@@ -70,7 +71,9 @@ export function InteractiveSeasonChart(props: InteractiveSeasonChartProps): Reac
         {...(chart.steps.length > 0 ? adjustableProps : { role: 'img' })}
       >
         <Svg width={width} height={height}>
-          <SeasonChartLayers chart={chart} goalLabel={goalLabel} isOverGoal={isOverGoal} />
+          <SeasonChartLayers chart={chart} isOverGoal={isOverGoal} />
+          {/* The tooltip of a selected step would cover part of the label. */}
+          {!step && <GoalLabel chart={chart} text={goalLabel} />}
           {step && <StepMarker step={step} plot={chart.plot} />}
         </Svg>
         {step && description && <StepTooltip {...description} x={step.x} chartWidth={width} />}

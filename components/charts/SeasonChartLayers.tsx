@@ -18,6 +18,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
 
 import { getSeriesStyle } from './seriesStyles'
+import { TodayMarker } from './TodayMarker'
 
 function Axes({ chart: { plot, valueTicks, monthTicks } }: { chart: SeasonChart }): ReactNode {
   const { colors } = useTheme()
@@ -46,9 +47,28 @@ function Axes({ chart: { plot, valueTicks, monthTicks } }: { chart: SeasonChart 
   )
 }
 
+/** More points than this would hide the line. */
+const MAX_POINT_COUNT = 16
+
+/** Marks each step, which shows that the chart can be touched. A planned one is hollow. */
+function StepPoints({ steps }: Pick<SeasonChart, 'steps'>): ReactNode {
+  const { colors } = useTheme()
+  if (steps.length > MAX_POINT_COUNT) return null
+  return steps.map(({ x, y, isPlanned }, stepIndex) => (
+    <Circle
+      key={stepIndex}
+      cx={x}
+      cy={y}
+      r={3}
+      fill={isPlanned ? colors.surface : colors.primary}
+      stroke={colors.primary}
+      strokeWidth={1.5}
+    />
+  ))
+}
+
 interface SeasonChartLayersProps {
   chart: SeasonChart
-  goalLabel: string
   /** Draws the part of the applied line that is above the goal in the warning colour. */
   isOverGoal: boolean
 }
@@ -56,7 +76,6 @@ interface SeasonChartLayersProps {
 /** Everything that does not depend on the selected step, memoized so that a drag skips it. */
 export const SeasonChartLayers = memo(function SeasonChartLayers({
   chart,
-  goalLabel,
   isOverGoal,
 }: SeasonChartLayersProps): ReactNode {
   const { colors } = useTheme()
@@ -79,18 +98,7 @@ export const SeasonChartLayers = memo(function SeasonChartLayers({
       <Axes chart={chart} />
       <Path d={chart.appliedAreaPath} fill={`url(#${gradientId})`} />
       {goalY !== null && (
-        <>
-          <Path d={`M${plot.left} ${goalY}H${plot.right}`} {...getSeriesStyle('goal', colors)} />
-          <SvgText
-            x={plot.left}
-            y={goalY - 7}
-            fill={colors.text}
-            fontFamily={FONTS.semiBold}
-            fontSize={CHART_FONT_SIZE}
-          >
-            {goalLabel}
-          </SvgText>
-        </>
+        <Path d={`M${plot.left} ${goalY}H${plot.right}`} {...getSeriesStyle('goal', colors)} />
       )}
       {previousPath && <Path d={previousPath} {...getSeriesStyle('previous', colors)} />}
       {projectedPath && <Path d={projectedPath} {...getSeriesStyle('projected', colors)} />}
@@ -103,16 +111,8 @@ export const SeasonChartLayers = memo(function SeasonChartLayers({
           clipPath={`url(#${clipId})`}
         />
       )}
-      {todayPoint && (
-        <Circle
-          cx={todayPoint.x}
-          cy={todayPoint.y}
-          r={6}
-          fill={colors.primary}
-          stroke={colors.surface}
-          strokeWidth={2}
-        />
-      )}
+      <StepPoints steps={chart.steps} />
+      {todayPoint && <TodayMarker {...todayPoint} />}
     </>
   )
 })
