@@ -5,7 +5,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar'
 import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { BRAND_COLORS } from '@/constants/colors'
-import { formatCount, joinDetails } from '@/domain/labels'
+import { joinDetails } from '@/domain/labels'
+import { describeUncounted } from '@/domain/nitrogenText'
 import { countRequiredApplications } from '@/domain/seasonPlanner'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
@@ -53,7 +54,7 @@ export function RemainingNitrogenCard(props: RemainingNitrogenCardProps): ReactN
       </Row>
       {uncountedApplications.length > 0 && (
         <Text variant="captionStrong" color="highlight">
-          {formatCount(uncountedApplications.length, 'feeding')} not counted, so you may need less
+          {describeUncounted(uncountedApplications.length)}, so you may need less
         </Text>
       )}
     </SummaryCard>

@@ -6,25 +6,11 @@ import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { BRAND_COLORS } from '@/constants/colors'
-import type { Formatter } from '@/domain/formatter'
-import type { GoalProgress } from '@/domain/goals'
-import { formatCount } from '@/domain/labels'
+import { joinDetails } from '@/domain/labels'
+import { describeProgress, describeUncounted } from '@/domain/nitrogenText'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
-
-function describeProgress(progress: GoalProgress, formatter: Formatter): string {
-  switch (progress.status) {
-    case 'none':
-      return `${formatter.measures.nitrogenRate.label} applied so far`
-    case 'under':
-      return `applied · ${formatter.formatNitrogen(progress.remainingLbPer1k)} to go`
-    case 'met':
-      return 'applied · Goal met'
-    case 'over':
-      return `applied · ${formatter.formatNitrogen(progress.excessLbPer1k)} over your goal`
-  }
-}
 
 export function GoalCard(): ReactNode {
   const navigation = useNavigation()
@@ -32,6 +18,7 @@ export function GoalCard(): ReactNode {
   const { goalLbPer1k, totalLbPer1k, progress, uncountedApplications } =
     useSeasonSummary(useCurrentSeason())
   const hasGoal = goalLbPer1k !== null
+  const totalText = formatter.formatNitrogen(totalLbPer1k)
   const fill = progress.status === 'over' ? BRAND_COLORS.overGoal : BRAND_COLORS.lime
 
   return (
@@ -62,11 +49,13 @@ export function GoalCard(): ReactNode {
         <SummaryFigure value="No goal yet" />
       )}
       <Text variant="caption" color="onBrandSecondary">
-        {`${formatter.formatNitrogen(totalLbPer1k)} ${describeProgress(progress, formatter)}`}
+        {hasGoal
+          ? joinDetails(`${totalText} applied`, describeProgress(progress, false, formatter))
+          : `${totalText} ${formatter.measures.nitrogenRate.label} applied so far`}
       </Text>
       {uncountedApplications.length > 0 && (
         <Text variant="captionStrong" color="highlight">
-          {formatCount(uncountedApplications.length, 'feeding')} not counted
+          {describeUncounted(uncountedApplications.length)}
         </Text>
       )}
     </SummaryCard>

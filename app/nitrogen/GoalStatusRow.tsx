@@ -5,11 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 
 import { AlertRow } from '@/components/ui/AlertRow'
+import { describeProgress } from '@/domain/nitrogenText'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
-
-import { describeProgress } from './seasonText'
 
 const STATUS_APPEARANCES = {
   under: { tone: 'other', icon: Target },

@@ -39,11 +39,26 @@ describe('seasons', () => {
     expect(screen.getByText('+0.50 vs. a year ago')).toBeVisible()
   })
 
+  it('separates the total so far from applications dated after today', async () => {
+    await renderNitrogenScreen([...TWO_SEASONS, createApplicationAtRate(1, '2027-11-01')])
+
+    expect(screen.getByText('lb N / 1,000 sq ft in 2027 · 1.50 so far')).toBeVisible()
+  })
+
+  it('shows no difference from a year ago while the total is unknown', async () => {
+    await renderNitrogenScreen([
+      createApplicationAtRate(1, '2026-04-01'),
+      createUncountedApplication(),
+    ])
+
+    expect(screen.queryByText(/a year ago/)).toBeNull()
+  })
+
   it('compares every season with its own goal', async () => {
     await renderNitrogenScreen(TWO_SEASONS)
 
     expect(screen.getByLabelText('2027, 1.50, of 4.00, 2.50 to go')).toBeVisible()
-    expect(screen.getByLabelText('2026, 3.50, of 3.00, 0.50 over the goal')).toBeVisible()
+    expect(screen.getByLabelText('2026, 3.50, of 3.00, 0.50 over your goal')).toBeVisible()
   })
 
   it('opens the entry form from an empty season', async () => {

@@ -14,15 +14,13 @@ function describeProjection(
   { projectedLbPer1k, goalLbPer1k, progress }: SeasonSummary,
   formatter: Formatter,
 ): { title: string; tone: ToneName } {
-  if (goalLbPer1k === null || progress.status !== 'under') {
-    return { title: 'Still planned', tone: 'other' }
-  }
-  if (isProjectionOnTrack(projectedLbPer1k, goalLbPer1k)) {
+  if (goalLbPer1k === null) return { title: 'Still planned', tone: 'other' }
+  if (progress.status === 'under' && isProjectionOnTrack(projectedLbPer1k, goalLbPer1k)) {
     return { title: 'On track for your goal', tone: 'fertilizer' }
   }
   const difference = formatter.formatNitrogen(Math.abs(projectedLbPer1k - goalLbPer1k))
   return projectedLbPer1k < goalLbPer1k
-    ? { title: `Plans end ${difference} short`, tone: 'fertilizer' }
+    ? { title: `Plans end ${difference} short`, tone: 'other' }
     : { title: `Plans end ${difference} over`, tone: 'warning' }
 }
 

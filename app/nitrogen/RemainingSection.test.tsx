@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createApplicationAtRate } from '@/test/createSeasonSummary'
+import { createApplicationAtRate, createUncountedApplication } from '@/test/createSeasonSummary'
 import { createPlan, createProduct, createRestock, createSeasonGoal } from '@/test/factories'
 import { pressButton, selectOption } from '@/test/renderApp'
 import { renderNitrogenScreen } from '@/test/renderNitrogenScreen'
@@ -39,6 +39,21 @@ describe('amount left to apply', () => {
     expect(screen.getByText(expectedText)).toBeVisible()
   })
 
+  it('says that uncounted applications can lower it', async () => {
+    await renderNitrogenScreen([
+      ...UNDER_GOAL,
+      createUncountedApplication({ productId: null, adHocName: 'Kelp' }),
+    ])
+
+    expect(screen.getByText('1 feeding not counted, so you may need less.')).toBeVisible()
+  })
+
+  it('says that it includes the planned nitrogen', async () => {
+    await renderNitrogenScreen([...UNDER_GOAL, createPlan({ targetRate: 0.75 })])
+
+    expect(screen.getByText('Your plans already cover 0.75 of the 1.00 left.')).toBeVisible()
+  })
+
   it('asks for the density of a liquid fertilizer', async () => {
     await renderNitrogenScreen([createSeasonGoal(), createProduct({ form: 'liquid', unit: 'gal' })])
 
@@ -53,7 +68,7 @@ describe('amount left to apply', () => {
 
   it.each([
     [1, 'Goal met'],
-    [1.5, '0.50 over the goal'],
+    [1.5, '0.50 over your goal'],
   ])('after another %d lb N, is replaced by "%s"', async (nLbPer1k, expectedText) => {
     await renderNitrogenScreen([...UNDER_GOAL, createApplicationAtRate(nLbPer1k, '2027-05-01')])
 
@@ -71,6 +86,14 @@ describe('plans', () => {
     await renderNitrogenScreen([...UNDER_GOAL, createPlan({ targetRate })])
 
     expect(screen.getByText(expectedText)).toBeVisible()
+  })
+
+  it('warns about a plan after the goal is met', async () => {
+    const lastApplication = createApplicationAtRate(1, '2027-05-01')
+
+    await renderNitrogenScreen([...UNDER_GOAL, lastApplication, createPlan({ targetRate: 0.1 })])
+
+    expect(screen.getByText('Plans end 0.10 over')).toBeVisible()
   })
 
   it('opens the Plan tab', async () => {

@@ -8,7 +8,9 @@ import { Card } from '@/components/ui/Card'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { Text } from '@/components/ui/Text'
 import { isInRange } from '@/domain/dates'
+import type { Formatter } from '@/domain/formatter'
 import { getGoalProgress } from '@/domain/goals'
+import { describeUncounted } from '@/domain/nitrogenText'
 import { findRecord } from '@/domain/queries'
 import { findDefaultFertilizer, isNitrogenFertilizer } from '@/domain/remainingNitrogen'
 import type { SeasonSummary } from '@/domain/seasonSummary'
@@ -17,6 +19,21 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 
 import { ProductRequirementSummary } from './ProductRequirementSummary'
+
+/** Names the nitrogen that the remaining amount does not subtract. */
+function listCaveats(
+  summary: SeasonSummary,
+  remainingLbPer1k: number,
+  { formatNitrogen }: Formatter,
+): string[] {
+  const plannedLbPer1k = Math.min(remainingLbPer1k, summary.projectedLbPer1k - summary.totalLbPer1k)
+  const uncountedCount = summary.uncountedApplications.length
+  return [
+    plannedLbPer1k > 0 &&
+      `Your plans already cover ${formatNitrogen(plannedLbPer1k)} of the ${formatNitrogen(remainingLbPer1k)} left.`,
+    uncountedCount > 0 && `${describeUncounted(uncountedCount)}, so you may need less.`,
+  ].filter((caveat) => caveat !== false)
+}
 
 /** Shown while the current season is under its goal. */
 export function RemainingSection({ summary }: { summary: SeasonSummary }): ReactNode {
@@ -60,6 +77,11 @@ export function RemainingSection({ summary }: { summary: SeasonSummary }): React
             Add a fertilizer with nitrogen to see how much of it reaches your goal.
           </Text>
         )}
+        {listCaveats(summary, progress.remainingLbPer1k, formatter).map((caveat) => (
+          <Text key={caveat} variant="captionStrong">
+            {caveat}
+          </Text>
+        ))}
         {hasUnplannedNitrogen && (
           <Button
             variant={plannedContributions.length > 0 ? 'secondary' : 'primary'}

@@ -8,14 +8,13 @@ import { SPACING } from '@/constants/theme'
 import type { DateRange } from '@/domain/dates'
 import { getGoalProgress } from '@/domain/goals'
 import { joinDetails } from '@/domain/labels'
+import { describeProgress, describeUncounted } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import { listSeasonTotals, type SeasonTotal } from '@/domain/seasonBreakdown'
 import { useDatabase, useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
 import { useTheme } from '@/hooks/useTheme'
-
-import { describeProgress, describeUncounted } from './seasonText'
 
 /** Leaves room after the largest value, so that a goal mark never sits on the end of the track. */
 const SCALE_PADDING_FACTOR = 1.04

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react'
 import { ApplicationRow } from '@/components/ApplicationRow'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { RowGroup } from '@/components/ui/RowGroup'
+import { describeUncounted } from '@/domain/nitrogenText'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 
 import { DensitySheet } from './DensitySheet'
-import { describeUncounted } from './seasonText'
 
 /** Lists the applications that lack a density, with one action that counts them all. */
 export function UncountedSection({ summary }: { summary: SeasonSummary }): ReactNode {

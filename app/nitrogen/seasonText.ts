@@ -1,13 +1,17 @@
 import type { StepDescription } from '@/components/charts/StepTooltip'
 import type { BadgeProps } from '@/components/ui/Badge'
 import { formatMonthDay } from '@/domain/dateFormat'
-import type { IsoDate } from '@/domain/dates'
+import { isInRange, type IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
-import type { GoalProgress } from '@/domain/goals'
 import { formatCount, joinDetails } from '@/domain/labels'
+import { describeProgress, describeUncounted } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
-import { calculateYearOverYearDifference, type NitrogenStep } from '@/domain/seasonTimeline'
+import {
+  calculateYearOverYearDifference,
+  getTotalOnDate,
+  type NitrogenStep,
+} from '@/domain/seasonTimeline'
 
 export interface SeasonTextInput {
   summary: SeasonSummary
@@ -16,50 +20,37 @@ export interface SeasonTextInput {
   formatter: Formatter
 }
 
-export function describeUncounted(uncountedCount: number): string {
-  return `${formatCount(uncountedCount, 'feeding')} not counted`
+/** A total of only uncounted applications is unknown, not 0. */
+export function isTotalUnknown({ contributions, uncountedApplications }: SeasonSummary): boolean {
+  return contributions.length === 0 && uncountedApplications.length > 0
 }
 
-/** "1.30 to go", "0.45 over the goal" */
-export function describeProgress(
-  progress: GoalProgress,
-  isFinished: boolean,
-  formatter: Formatter,
-): string {
-  switch (progress.status) {
-    case 'none':
-      return 'No goal'
-    case 'met':
-      return 'Goal met'
-    case 'over':
-      return `${formatter.formatNitrogen(progress.excessLbPer1k)} over the goal`
-    case 'under':
-      return `${formatter.formatNitrogen(progress.remainingLbPer1k)} ${isFinished ? 'under the goal' : 'to go'}`
-  }
-}
-
-/** The headline of the chart. A total of only uncounted applications is unknown, not 0. */
+/** The headline of the chart. */
 export function describeTotal({ summary, today, formatter }: SeasonTextInput): {
   figure: string
   caption: string
 } {
-  const { season, contributions, uncountedApplications, totalLbPer1k } = summary
-  if (contributions.length === 0 && uncountedApplications.length > 0) {
-    return { figure: '–', caption: 'No total until a density is added' }
-  }
-  const hasFutureApplications = contributions.some(({ application }) => application.date > today)
-  const period =
-    today > season.endDate || hasFutureApplications ? `in ${getSeasonLabel(season)}` : 'so far'
+  if (isTotalUnknown(summary)) return { figure: '–', caption: 'No total until a density is added' }
+
+  const { season, totalLbPer1k } = summary
+  const { formatNitrogen, measures } = formatter
+  const totalThroughToday = getTotalOnDate(summary, today)
+  const hasFutureApplications = totalThroughToday < totalLbPer1k
+  const isCurrent = isInRange(today, season)
+  const period = isCurrent && !hasFutureApplications ? 'so far' : `in ${getSeasonLabel(season)}`
   return {
-    figure: formatter.formatNitrogen(totalLbPer1k),
-    caption: `${formatter.measures.nitrogenRate.label} ${period}`,
+    figure: formatNitrogen(totalLbPer1k),
+    caption: joinDetails(
+      `${measures.nitrogenRate.label} ${period}`,
+      isCurrent && hasFutureApplications && `${formatNitrogen(totalThroughToday)} so far`,
+    ),
   }
 }
 
 export function describeYearOverYear(input: SeasonTextInput): BadgeProps | null {
   const { summary, previousSummary, today, formatter } = input
   const difference = calculateYearOverYearDifference(summary, previousSummary, today)
-  if (difference === null) return null
+  if (difference === null || isTotalUnknown(summary)) return null
 
   const reference =
     today > summary.season.endDate ? getSeasonLabel(previousSummary.season) : 'a year ago'
@@ -67,9 +58,9 @@ export function describeYearOverYear(input: SeasonTextInput): BadgeProps | null 
   if (differenceText === formatter.formatNitrogen(0)) {
     return { label: `Same as ${reference}`, tone: 'other' }
   }
-  return difference > 0
-    ? { label: `+${differenceText} vs. ${reference}`, tone: 'fertilizer' }
-    : { label: `${differenceText} vs. ${reference}`, tone: 'other' }
+  if (difference < 0) return { label: `${differenceText} vs. ${reference}`, tone: 'other' }
+  const tone = summary.progress.status === 'over' ? 'other' : 'fertilizer'
+  return { label: `+${differenceText} vs. ${reference}`, tone }
 }
 
 /** The chart's spoken summary. */
