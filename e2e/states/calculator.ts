@@ -5,6 +5,7 @@ import { openGoalForm } from '../limitsDriver'
 const BLANK = { scenario: 'blank' }
 const ENTHUSIAST = { scenario: 'enthusiast' }
 const EXTREMES = { scenario: 'extremes' }
+const LATE_SEASON = { scenario: 'homeowner', today: '2027-12-20' }
 
 function createCalculatorState(name, parameters, input) {
   return { name, parameters, open: (page) => fillCalculator(page, input) }
@@ -16,6 +17,12 @@ async function openPlannerWithGoal(page, goalText) {
   await pressButton(page, 'Save goal')
   await pressButton(page, 'Back')
   await openPlanner(page)
+}
+
+/** The planner stays open under the goal form, which its "Not enough season left" notice opens. */
+async function openGoalFormFromPlanner(page) {
+  await openPlannerWithGoal(page, '9')
+  await pressButton(page, 'Edit goal')
 }
 
 export const STATES = [
@@ -37,6 +44,11 @@ export const STATES = [
     { ...ENTHUSIAST, locale: 'de' },
     { mode: 'Liquid', productName: /^Liquid 18/, fields: { Carrier: '4,5', 'Tank size': '15' } },
   ),
+  createCalculatorState('calculator-liquid-no-density', EXTREMES, {
+    mode: 'Liquid',
+    productName: /^Liquid 18/,
+    fields: { Density: '10.4' },
+  }),
   createCalculatorState('calculator-granular-extremes', EXTREMES, {
     productName: /^Professional/,
     fields: { 'Target nitrogen': '3.7' },
@@ -77,5 +89,27 @@ export const STATES = [
     name: 'calculator-planner-season-too-short',
     parameters: { ...BLANK, today: '2027-12-20' },
     open: (page) => openPlannerWithGoal(page, '3'),
+  },
+  {
+    name: 'calculator-planner-new-season',
+    parameters: { scenario: 'homeowner', today: '2028-01-01' },
+    open: (page) => openPlannerWithGoal(page, '3.5'),
+  },
+  {
+    name: 'calculator-planner-no-goal',
+    parameters: LATE_SEASON,
+    async open(page) {
+      await openGoalFormFromPlanner(page)
+      await pressButton(page, 'Remove goal')
+    },
+  },
+  {
+    name: 'calculator-planner-goal-covered',
+    parameters: LATE_SEASON,
+    async open(page) {
+      await openGoalFormFromPlanner(page)
+      await fillField(page, 'Season goal', '3')
+      await pressButton(page, 'Save goal')
+    },
   },
 ]

@@ -40,6 +40,20 @@ export const STATES = [
     open: openNitrogenAnd((page) => selectOption(page, '2026')),
   },
   { name: 'nitrogen-september-60-past-goal', parameters: EXTREMES, open: openNitrogen },
+  {
+    name: 'nitrogen-future-applications',
+    parameters: { scenario: 'extremes', today: '2027-12-01' },
+    open: openNitrogen,
+  },
+  {
+    name: 'nitrogen-goal-passed-early',
+    parameters: { ...EXTREMES, locale: 'de' },
+    open: openNitrogenAnd(async (page) => {
+      await pressButton(page, 'Nitrogen goal')
+      await fillField(page, 'Season goal', '2')
+      await pressButton(page, 'Save goal')
+    }),
+  },
   { name: 'nitrogen-extreme-breakdown', parameters: EXTREMES, open: scrollToHeading('By month') },
   {
     name: 'nitrogen-ten-seasons',
@@ -75,6 +89,15 @@ export const STATES = [
       await pressButton(page, 'Add density')
       await fillField(page, 'Density of Liquid 18-0-1', '1.2')
       await pressButton(page, 'Save and count')
+    }),
+  },
+  {
+    name: 'nitrogen-density-discard',
+    parameters: EXTREMES,
+    open: openNitrogenAnd(async (page) => {
+      await pressButton(page, 'Add density')
+      await fillField(page, 'Density of Liquid 18-0-1', '10.4')
+      await pressButton(page, 'Dismiss')
     }),
   },
 ]
