@@ -42,6 +42,7 @@ export function restoreBackup(
     store,
     (database) =>
       orderWriteSteps(
+        database,
         selectRestoredRecords(database, backupRecords, store.services.getCurrentTime()),
       ),
     { isLocalChange: true, onProgress },

@@ -59,6 +59,7 @@ async function mergeRemoteRecords(
     (database) => {
       assertNotAborted(signal)
       return orderWriteSteps(
+        database,
         selectWinningRecords((id) => findStoredRecord(database, id), remoteRecords),
       )
     },

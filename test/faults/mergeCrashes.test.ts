@@ -1,6 +1,7 @@
 import { FakeSyncStore } from '@/dev/fakeSyncStore'
 import { getAllRecords } from '@/domain/database'
 import { restoreBackup } from '@/store/backupActions'
+import { eraseAllDevices } from '@/store/eraseActions'
 import { deleteProperty } from '@/store/propertyActions'
 import { exchangeRecords } from '@/store/syncActions'
 
@@ -80,4 +81,18 @@ it('leaves the stock unchanged at every write while a restore brings a property 
   for (const store of [...crashedStores, completedStore]) {
     expect(getStockByProduct(store)).toEqual(expectedStock)
   }
+})
+
+it('leaves every remaining product with its stock at every write while an erase arrives', async () => {
+  const records = await createRecordsAfterDeletion()
+  const erasingStore = await createTestStore({ records })
+  const expectedStock = getStockByProduct(erasingStore)
+  await eraseAllDevices(erasingStore)
+  const markers = getAllRecords(erasingStore.getState().database)
+
+  const { crashedStores } = await runWithCrashes(records, (store) =>
+    syncWithRecords(store, markers),
+  )
+
+  for (const store of crashedStores) expect(expectedStock).toMatchObject(getStockByProduct(store))
 })
