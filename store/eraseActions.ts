@@ -65,9 +65,12 @@ function removeAllRecords(store: AppStore): Promise<void> {
   })
 }
 
-/** Turns sync off first, so that the cloud does not refill the device. Other devices keep their records. */
+/**
+ * Turns sync off first, so that the cloud does not refill the device. Without `pushedFingerprint`,
+ * a later sync reads every file again. Other devices keep their records.
+ */
 export async function eraseDevice(store: AppStore): Promise<void> {
-  await updateSettings(store, { isSyncEnabled: false, lastSyncAt: null })
+  await updateSettings(store, { isSyncEnabled: false, lastSyncAt: null, pushedFingerprint: null })
   await removeQuarantinedValues(store)
   await removeAllRecords(store)
 }

@@ -218,3 +218,18 @@ describe('an erased device with sync turned on again', () => {
     expect(device.listRecords()).toEqual([property])
   })
 })
+
+it('refills an erased device whose only push was not recorded in its settings', async () => {
+  const newDevice = await launchSyncedDevice(new MemoryStorage())
+  await saveRecords(newDevice.store, [mow])
+  // Allows the checkpoint write, and fails the settings write that follows it.
+  newDevice.storage.remainingWriteCount = 1
+  await newDevice.syncNow()
+  newDevice.storage.remainingWriteCount = Infinity
+  await eraseDevice(newDevice.store)
+
+  await updateSettings(newDevice.store, { isSyncEnabled: true })
+  await newDevice.syncNow()
+
+  expect(newDevice.findRecord(mow.id)).toBeDefined()
+})
