@@ -1,4 +1,6 @@
 import type { StoredRecord } from '@/domain/records'
+import { createRecoveredProperties } from '@/domain/recoveredProperties'
+import { groupByShard } from '@/domain/shards'
 import { validateRecord } from '@/domain/validateRecord'
 import type { KeyValueStorage } from '@/services/storage'
 
@@ -28,6 +30,8 @@ interface ValueRepair {
 export interface StorageInspection {
   /** Every stored record that passes its schema. */
   validRecords: StoredRecord[]
+  /** True when the repair adds a replacement for a lost property. */
+  hasRecoveredProperty: boolean
   repairs: ValueRepair[]
 }
 
@@ -43,15 +47,20 @@ function inspectSettings(text: string | null): ValueRepair[] {
   return [{ key: SETTINGS_KEY, corruptText: text, replacementText }]
 }
 
-function inspectShard(key: string, text: string | null): StorageInspection {
+interface ShardInspection {
+  key: string
+  validRecords: StoredRecord[]
+  /** Null when the value is intact or absent. */
+  corruptText: string | null
+}
+
+function inspectShard(key: string, text: string | null): ShardInspection {
   const result = decodeShard(text)
   assertNotNewer(key, result.status)
   const records = result.status === 'ok' ? result.value : []
   const validRecords = records.filter((record) => validateRecord(record).success)
   const isIntact = result.status === 'ok' && validRecords.length === records.length
-  if (text === null || isIntact) return { validRecords, repairs: [] }
-  const replacementText = encodeShard(validRecords)
-  return { validRecords, repairs: [{ key, corruptText: text, replacementText }] }
+  return { key, validRecords, corruptText: isIntact ? null : text }
 }
 
 /** Writes nothing. Rejects when a read fails or a value has a newer `schemaVersion`. */
@@ -60,9 +69,20 @@ export async function inspectStorage(storage: KeyValueStorage): Promise<StorageI
   const shards = SHARD_KEYS.map((key, shardIndex) =>
     inspectShard(key, shardTexts[shardIndex] ?? null),
   )
+  const validRecords = shards.flatMap((shard) => shard.validRecords)
+  // Without its property, an intact record in another shard would stay hidden.
+  const recoveredProperties = createRecoveredProperties(validRecords)
+  const propertiesByShard = groupByShard(recoveredProperties)
+  const shardRepairs = shards.flatMap((shard, shardIndex) => {
+    const { key, corruptText } = shard
+    if (corruptText === null) return []
+    const records = [...shard.validRecords, ...(propertiesByShard.get(shardIndex) ?? [])]
+    return { key, corruptText, replacementText: encodeShard(records) }
+  })
   return {
-    validRecords: shards.flatMap(({ validRecords }) => validRecords),
-    repairs: [...inspectSettings(settingsText), ...shards.flatMap(({ repairs }) => repairs)],
+    validRecords,
+    hasRecoveredProperty: recoveredProperties.length > 0,
+    repairs: [...inspectSettings(settingsText), ...shardRepairs],
   }
 }
 

@@ -6,7 +6,7 @@ import { getOwnedRecords } from '@/domain/queries'
 import { getShardIndex } from '@/domain/shards'
 import { getShardKey } from '@/store/storageFormat'
 import { readStoredDatabase } from '@/test/createTestServices'
-import { createMow, createProperty, PROPERTY_ID } from '@/test/factories'
+import { createApplication, createMow, createProperty, PROPERTY_ID } from '@/test/factories'
 import { createBackupFile } from '@/test/pickedFiles'
 import { advanceTime, pressButton, renderApp } from '@/test/renderApp'
 
@@ -92,6 +92,36 @@ it('gets a lost record back from the cloud after the repair', async () => {
   await advanceTime(1)
 
   expect(await readStoredMows(services)).toEqual([MOW])
+})
+
+describe('when the damaged part held the lawn', () => {
+  function createStorageWithoutProperty() {
+    const storage = new MemoryStorage([
+      MOW,
+      createApplication({ id: 'application-1', propertyAreaSqFt: 7000 }),
+    ])
+    storage.values.set(getShardKey(getShardIndex(PROPERTY_ID)), CORRUPT_TEXT)
+    return storage
+  }
+
+  it('opens its entries under a replacement with the area that they recorded', async () => {
+    await renderApp({ storage: createStorageWithoutProperty() })
+
+    await openValidRecords()
+    await pressButton('Settings')
+
+    expect(screen.getByRole('button', { name: 'Recovered lawn, 7,000 sq ft' })).toBeVisible()
+  })
+
+  it('prefers the original lawn from the cloud to the replacement', async () => {
+    const syncStore = new FakeSyncStore(new Map([[PROPERTY.id, PROPERTY]]))
+    await renderApp({ storage: createStorageWithoutProperty(), syncStore })
+
+    await openValidRecords()
+    await advanceTime(1)
+
+    expect(screen.getByRole('button', { name: 'Front, switch lawn' })).toBeVisible()
+  })
 })
 
 it('exports the quarantined value from Settings after the repair', async () => {

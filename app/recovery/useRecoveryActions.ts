@@ -51,11 +51,15 @@ export function useRecoveryActions(): RecoveryActions {
     }
   }
 
-  async function confirmRepair({ validRecords }: StorageInspection): Promise<boolean> {
+  async function confirmRepair(inspection: StorageInspection): Promise<boolean> {
+    const { validRecords, hasRecoveredProperty } = inspection
+    const propertyNote = hasRecoveredProperty
+      ? ' A lawn’s own details were damaged, so its entries open under “Recovered lawn”. Check its name and area.'
+      : ''
     const recordCount = formatCount(validRecords.filter(isLiveRecord).length, 'record')
     const result = await requestConfirmation({
       title: 'Open what’s readable?',
-      message: `Sward can read ${recordCount}. The damaged part is set aside, and you can export it from Settings. Totals may be off until sync or a backup brings back what is missing.`,
+      message: `Sward can read ${recordCount}. The damaged part is set aside, and you can export it from Settings. Totals may be off until sync or a backup brings back what is missing.${propertyNote}`,
       confirmLabel: 'Open my records',
       cancelLabel: 'Cancel',
     })
