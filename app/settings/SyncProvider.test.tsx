@@ -20,6 +20,13 @@ async function deleteOnOtherDevice(record) {
   await emitAppState('active')
 }
 
+async function saveMow() {
+  await pressButton('Add entry')
+  await pressButton('Mow')
+  await fillField('Height of cut', '3.5')
+  await pressButton('Save mow')
+}
+
 beforeEach(() => {
   syncStore = new FakeSyncStore()
 })
@@ -43,10 +50,18 @@ it('replaces first run with the lawns that the account already has', async () =>
 
 it('sends a debounced save at once when the app goes to the background', async () => {
   await renderSyncedApp([frontProperty])
-  await pressButton('Add entry')
-  await pressButton('Mow')
-  await fillField('Height of cut', '3.5')
-  await pressButton('Save mow')
+  await saveMow()
+
+  await emitAppState('background')
+
+  expect([...syncStore.account.values()]).toContainEqual(expect.objectContaining({ heightIn: 3.5 }))
+})
+
+it('sends a save that follows a failed sync when the app goes to the background', async () => {
+  syncStore.shouldFail = true
+  await renderSyncedApp([frontProperty])
+  syncStore.shouldFail = false
+  await saveMow()
 
   await emitAppState('background')
 
@@ -54,19 +69,37 @@ it('sends a debounced save at once when the app goes to the background', async (
 })
 
 describe('when the selected lawn is deleted on another device', () => {
-  it('switches to the next lawn and says why', async () => {
+  it('switches to the next lawn', async () => {
+    await renderSyncedApp([frontProperty, sideProperty])
+
+    await deleteOnOtherDevice(frontProperty)
+    await pressButton('OK')
+
+    expect(screen.getByRole('button', { name: 'Side, switch lawn' })).toBeVisible()
+  })
+
+  it('names the deleted lawn', async () => {
     await renderSyncedApp([frontProperty, sideProperty])
 
     await deleteOnOtherDevice(frontProperty)
 
-    expect(screen.getByRole('button', { name: 'Side, switch lawn' })).toBeVisible()
     expect(screen.getByText('Front was deleted on another device')).toBeVisible()
+  })
+
+  it('keeps the explanation until it is acknowledged', async () => {
+    await renderSyncedApp([frontProperty, sideProperty])
+    await deleteOnOtherDevice(frontProperty)
+
+    await advanceTime(60_000)
+
+    expect(screen.getByText(/You’re now looking at Side\./)).toBeVisible()
   })
 
   it('returns to first run when it was the only lawn', async () => {
     await renderSyncedApp([frontProperty])
 
     await deleteOnOtherDevice(frontProperty)
+    await pressButton('OK')
 
     expect(screen.getByText('Add your first lawn')).toBeVisible()
   })
@@ -78,6 +111,7 @@ describe('when the selected lawn is deleted on another device', () => {
     await fillField('Height of cut', '3.5')
 
     await deleteOnOtherDevice(frontProperty)
+    await pressButton('OK')
 
     expect(screen.queryByRole('button', { name: 'Save mow' })).toBeNull()
   })

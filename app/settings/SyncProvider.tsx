@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 
 import { useAppStore } from '@/hooks/useAppStore'
 import { SyncControllerContext } from '@/hooks/useSync'
+import { hasUnpushedChanges } from '@/store/syncActions'
 import { createSyncController } from '@/store/syncController'
 
 import { usePropertySyncNotices } from './usePropertySyncNotices'
@@ -18,12 +19,11 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       // Timers stop in the background, so a debounced save would wait until the next launch.
-      const shouldFlush =
-        appState === 'background' && controller.statusStore.getState().state === 'pending'
+      const shouldFlush = appState === 'background' && hasUnpushedChanges(store.getState())
       if (appState === 'active' || shouldFlush) void controller.syncNow()
     })
     return () => subscription.remove()
-  }, [controller])
+  }, [store, controller])
 
   return <SyncControllerContext value={controller}>{children}</SyncControllerContext>
 }

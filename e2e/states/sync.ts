@@ -1,4 +1,5 @@
 import { findControl, pressButton } from '../appDriver'
+import { receiveDeletion, receiveFixture } from '../syncDriver'
 
 const BANNER_TEXT = 'Sync off – data stays on this device'
 const STATUS_ROW_PATTERN = /^(Synced|Syncing…|Sync failed|On this phone only),/
@@ -29,6 +30,16 @@ export const STATES = [
     await openFromSettings(page)
     await findControl(page, 'switch', 'Sync across devices').click()
   }),
+  {
+    name: 'sync-lawn-deleted',
+    async open(page) {
+      await receiveFixture(page)
+      await pressButton(page, 'Add entry')
+      await pressButton(page, 'Mow')
+      await receiveDeletion(page, 'property-1')
+      await findControl(page, 'button', 'OK').waitFor()
+    },
+  },
   createState('icloud-off', { sync: 'off' }, openFromBanner),
   createState('directory-none', { syncDirectory: 'none' }, openFromBanner),
   createState('directory-missing', { syncDirectory: 'missing' }, openFromBanner),
