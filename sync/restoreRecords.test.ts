@@ -58,7 +58,15 @@ it('counts added, updated and deleted records, and no tombstone of an unknown re
   expect(summarizeRestore(createDatabase([MOW, deletedMow]), restoredRecords)).toEqual({
     addedCounts: { property: 1 },
     addedCount: 1,
+    undeletedCount: 0,
     updatedCount: 1,
     deletedCount: 1,
+  })
+})
+
+it('counts an added record that is deleted here as undeleted', () => {
+  expect(summarizeRestore(createDatabase([MARKER]), [MOW])).toMatchObject({
+    addedCount: 1,
+    undeletedCount: 1,
   })
 })

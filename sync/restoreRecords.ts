@@ -28,6 +28,8 @@ export function selectRestoredRecords(
 export interface RestoreSummary {
   addedCounts: Partial<Record<RecordType, number>>
   addedCount: number
+  /** The part of `addedCount` that is deleted on this device. */
+  undeletedCount: number
   updatedCount: number
   deletedCount: number
 }
@@ -39,14 +41,17 @@ export function summarizeRestore(
   const summary: RestoreSummary = {
     addedCounts: {},
     addedCount: 0,
+    undeletedCount: 0,
     updatedCount: 0,
     deletedCount: 0,
   }
   for (const record of restoredRecords) {
-    if (isLiveRecord(findStoredRecord(database, record.id))) {
+    const localRecord = findStoredRecord(database, record.id)
+    if (isLiveRecord(localRecord)) {
       summary[record.deleted ? 'deletedCount' : 'updatedCount'] += 1
     } else if (isLiveRecord(record)) {
       summary.addedCount += 1
+      if (localRecord) summary.undeletedCount += 1
       summary.addedCounts[record.recordType] = (summary.addedCounts[record.recordType] ?? 0) + 1
     }
   }

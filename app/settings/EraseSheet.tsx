@@ -22,8 +22,9 @@ interface EraseSheetProps {
 
 export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode {
   const [scope, setScope] = useState<EraseScope>('device')
-  const isSyncOff = useSyncStatus(({ state }) => state === 'off' || state === 'unavailable')
-  const isBlocked = scope === 'allDevices' && isSyncOff
+  const syncState = useSyncStatus(({ state }) => state)
+  const isBlocked = scope === 'allDevices' && (syncState === 'off' || syncState === 'unavailable')
+  const hasUnsyncedRecords = syncState !== 'synced' && syncState !== 'syncing'
 
   return (
     <Sheet title="Erase all data" subtitle="Every lawn, entry, product and plan" onClose={onClose}>
@@ -54,6 +55,14 @@ export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode 
           onPress={() => setScope('allDevices')}
         />
       </SheetRows>
+      {scope === 'device' && hasUnsyncedRecords && (
+        <AlertRow
+          tone="warning"
+          icon={CloudOff}
+          title="This may be your only copy"
+          message="Not everything here has synced. Export a backup to keep it."
+        />
+      )}
       {isBlocked && (
         <AlertRow
           tone="warning"

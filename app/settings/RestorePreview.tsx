@@ -14,6 +14,7 @@ import type { ToneName } from '@/constants/colors'
 import { formatCount } from '@/domain/labels'
 import type { RecordType } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useSyncStatus } from '@/hooks/useSync'
 import type { RestoreSummary } from '@/sync/restoreRecords'
 
 interface RecordGroup {
@@ -87,7 +88,8 @@ function AddedCount({ group, count }: { group: RecordGroup; count: number }): Re
 }
 
 export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactNode {
-  const { addedCounts, addedCount, updatedCount, deletedCount } = summary
+  const { addedCounts, addedCount, undeletedCount, updatedCount, deletedCount } = summary
+  const hasSyncFailed = useSyncStatus(({ state }) => state === 'failed')
   const addedGroups = RECORD_GROUPS.map((group) => ({
     group,
     count: group.recordTypes.reduce((sum, recordType) => sum + (addedCounts[recordType] ?? 0), 0),
@@ -102,6 +104,13 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
           ))}
         </Grid>
       )}
+      {undeletedCount > 0 && (
+        <AlertRow
+          tone="warning"
+          title={`Brings back ${formatCount(undeletedCount, 'deleted record')}`}
+          message="If you logged any of them again, they will count twice."
+        />
+      )}
       {updatedCount > 0 && (
         <AlertRow
           tone="other"
@@ -114,6 +123,13 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
           tone="warning"
           title={`Removes ${formatCount(deletedCount, 'record')}`}
           message="Deleted on the device that made the backup."
+        />
+      )}
+      {hasSyncFailed && (
+        <AlertRow
+          tone="warning"
+          title="Sward couldn’t sync first"
+          message="Anything deleted on another device goes again at the next sync. Keep the file, and restore it once more then."
         />
       )}
     </>

@@ -36,6 +36,21 @@ it('offers a backup before erasing', async () => {
   expect(JSON.parse(services.files.shareTextFile.mock.lastCall[0].content).records).toHaveLength(2)
 })
 
+it.each([
+  ['unavailable', { isSignedIn: false }],
+  ['failing', { shouldFail: true }],
+])('warns before a device erase while sync is %s', async (_description, fault) => {
+  await openEraseSheet({ syncStore: Object.assign(new FakeSyncStore(), fault) })
+
+  expect(screen.getByText('This may be your only copy')).toBeVisible()
+})
+
+it('shows no warning before a device erase when everything is synced', async () => {
+  await openEraseSheet()
+
+  expect(screen.queryByText('This may be your only copy')).toBeNull()
+})
+
 it('keeps the records when the confirmation is declined', async () => {
   const services = await openEraseSheet()
 

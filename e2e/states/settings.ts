@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { findControl, pressButton, selectOption } from '../appDriver'
+import { findControl, openTab, pressButton, selectOption } from '../appDriver'
 import { exportBackup, openSettings, pickBackup } from '../backupDriver'
 
 const BACKUP = readFileSync(
@@ -73,6 +73,22 @@ export const STATES = [
     },
   },
   {
+    name: 'settings-restore-warnings',
+    parameters: { ...HOMEOWNER, sync: 'failing' },
+    async open(page) {
+      await openSettings(page)
+      const backup = await exportBackup(page)
+      await pressButton(page, 'Back')
+      await openTab(page, 'History')
+      await pressButton(page, /^Mow, /)
+      await pressButton(page, 'Delete mow')
+      await openTab(page, 'Dashboard')
+      await openSettings(page)
+      await pickBackup(page, backup)
+      await findControl(page, 'button', 'Restore').waitFor()
+    },
+  },
+  {
     name: 'settings-restore-progress',
     parameters: { ...HOMEOWNER, sync: 'slow' },
     async open(page) {
@@ -89,6 +105,11 @@ export const STATES = [
     },
   },
   { name: 'settings-erase', parameters: HOMEOWNER, open: openEraseSheet },
+  {
+    name: 'settings-erase-unsynced',
+    parameters: { ...HOMEOWNER, sync: 'failing' },
+    open: openEraseSheet,
+  },
   {
     name: 'settings-erase-sync-off',
     parameters: { ...HOMEOWNER, sync: 'off' },
