@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer'
 import { RowGroupItem } from '@/components/ui/RowGroup'
 import { useListContentStyle } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
@@ -89,6 +90,7 @@ export function HistoryList({ entries, filter, emptyState }: HistoryListProps): 
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+      ListFooterComponent={KeyboardSpacer}
       // When enabled, a row that is added or restored at the top lands out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { EmptyState } from '@/components/ui/EmptyState'
+import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer'
 import { RowGroupItem } from '@/components/ui/RowGroup'
 import { Screen, useListContentStyle } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
@@ -84,6 +85,7 @@ export function InventoryScreen(): ReactNode {
         getItemType={({ type }) => type}
         ListHeaderComponent={hasProducts && query === null ? <InventorySummaryCard /> : null}
         ListEmptyComponent={emptyState}
+        ListFooterComponent={KeyboardSpacer}
         contentContainerStyle={{ ...contentStyle, paddingTop: SPACING.xs }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
