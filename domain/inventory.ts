@@ -55,11 +55,14 @@ interface StockRecords {
   applications: readonly Application[]
 }
 
-function listMovements({
+export type StockMovement = Restock | StockAdjustment | Application
+
+/** Returns every record that counts towards the stock, in creation order. */
+export function listCountedMovements({
   restocks,
   adjustments,
   applications,
-}: StockRecords): (Restock | StockAdjustment | Application)[] {
+}: StockRecords): StockMovement[] {
   const liveApplicationIds = new Set(adjustments.length > 0 ? applications.map(({ id }) => id) : [])
   const countedAdjustments = adjustments.filter(
     ({ applicationId }) => applicationId === null || !liveApplicationIds.has(applicationId),
@@ -78,7 +81,7 @@ function calculateStock(product: Product, records: StockRecords): Stock {
   const packageUnitCost = calculatePackagePrice(product, 1)
   let onHand = 0
   let averageCost: number | null = null
-  for (const movement of listMovements(records)) {
+  for (const movement of listCountedMovements(records)) {
     if (movement.recordType === 'application') {
       onHand -= toProductUnit(product, movement) ?? 0
       continue
@@ -101,7 +104,7 @@ function calculateStock(product: Product, records: StockRecords): Stock {
   }
 }
 
-function getStockRecords(database: Database, productId: string): StockRecords {
+export function getStockRecords(database: Database, productId: string): StockRecords {
   return {
     restocks: getOwnedRecords(database, 'restock', productId),
     adjustments: getOwnedRecords(database, 'stockAdjustment', productId),

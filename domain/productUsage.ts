@@ -1,13 +1,17 @@
 import { calculateRatePer1k, calculateTotalForArea } from './calculator'
 import type { Database } from './database'
-import { getProductStock, toProductUnit } from './inventory'
+import {
+  getProductStock,
+  getStockRecords,
+  listCountedMovements,
+  toProductUnit,
+  type StockMovement,
+} from './inventory'
 import { FLOAT_TOLERANCE } from './limits'
-import { getOwnedRecords, getProductApplications, getProperties } from './queries'
-import type { Application, Product, Property, Restock, StockAdjustment } from './records'
+import { getProductApplications, getProperties } from './queries'
+import type { Application, Product, Property } from './records'
 import { compareByDate, findLatest } from './sorting'
 import { convertAmount, type Unit } from './units'
-
-export type StockMovement = Restock | StockAdjustment | Application
 
 function listVisibleApplications(database: Database, productId: string): Application[] {
   const propertyIds = new Set(getProperties(database).map(({ id }) => id))
@@ -16,16 +20,17 @@ function listVisibleApplications(database: Database, productId: string): Applica
   )
 }
 
-/** Returns restocks, recounts and applications, newest first, without those of deleted properties. */
+/** Newest first. The movements add up to the stock, so they include what deleted properties used. */
 export function listStockMovements(database: Database, productId: string): StockMovement[] {
-  const recounts = getOwnedRecords(database, 'stockAdjustment', productId).filter(
-    ({ applicationId }) => applicationId === null,
+  return listCountedMovements(getStockRecords(database, productId)).sort((left, right) =>
+    compareByDate(right, left),
   )
-  return [
-    ...getOwnedRecords(database, 'restock', productId),
-    ...recounts,
-    ...listVisibleApplications(database, productId),
-  ].sort((left, right) => compareByDate(right, left))
+}
+
+/** True for an application, and for the adjustment that replaces one of a deleted property. */
+export function isUsage(movement: StockMovement): boolean {
+  if (movement.recordType === 'stockAdjustment') return movement.applicationId !== null
+  return movement.recordType === 'application'
 }
 
 export interface StockCoverage {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { GERMAN_LOCALE } from '@/dev/locales'
-import { createApplication, createProduct, createProperty, createRestock } from '@/test/factories'
+import { emitAppState } from '@/test/emitAppState'
+import {
+  createApplication,
+  createProduct,
+  createProperty,
+  createRestock,
+  createStockAdjustment,
+} from '@/test/factories'
 import { openProduct } from '@/test/openProduct'
 import { advanceTime, pressButton, selectOption } from '@/test/renderApp'
 
@@ -58,6 +65,18 @@ it('lists only restocks under that filter', async () => {
   expect(screen.queryByRole('button', { name: /^Side, / })).toBeNull()
 })
 
+it.each([
+  ['a usage adjustment', createStockAdjustment({ quantity: -10, applicationId: 'deleted-1' })],
+  ['an application from another device', createApplication({ propertyId: 'deleted-1' })],
+])('lists %s of a deleted lawn as a use', async (_description, record) => {
+  await openProduct({ records: [record, createRestock()] })
+
+  await selectOption('Uses')
+
+  expect(screen.getByText('A deleted lawn')).toBeVisible()
+  expect(screen.getByText('−10 lb')).toBeVisible()
+})
+
 it('mounts about a screenful of 3,000 uses', async () => {
   const records = Array.from({ length: 3000 }, () => createApplication())
 
@@ -76,3 +95,16 @@ it('says so when a sync deletes the product that it shows', async () => {
 
   expect(screen.getByText('This product was deleted')).toBeVisible()
 })
+
+it.each(['Restock', 'Recount'])(
+  'replaces the open %s form when a sync deletes the product',
+  async (formName) => {
+    const { services } = await openProduct()
+    await pressButton(formName)
+    await services.syncStore.push([createProduct({ deleted: true })])
+
+    await emitAppState('active')
+
+    expect(screen.getByText('This product was deleted')).toBeVisible()
+  },
+)

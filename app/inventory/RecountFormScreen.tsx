@@ -14,11 +14,11 @@ import { getUnitLabel } from '@/domain/units'
 import { formatStockChange } from '@/domain/stockChange'
 import { useAppStore, useDatabase, useNewRecordId } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
-import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { recountStock } from '@/store/stockActions'
 
 import { DeletedProductScreen } from './DeletedProductScreen'
 import { StockPreview } from './StockPreview'
+import { useStockFormProduct } from './useStockFormProduct'
 import type { ScreenProps } from '../navigation/routes'
 
 interface RecountInput {
@@ -103,6 +103,6 @@ function RecountForm({ product }: { product: Product }): ReactNode {
 }
 
 export function RecountFormScreen({ route }: ScreenProps<'RecountForm'>): ReactNode {
-  const product = useInitialRecord('product', route.params.productId)
+  const product = useStockFormProduct(route.params.productId)
   return product ? <RecountForm product={product} /> : <DeletedProductScreen />
 }

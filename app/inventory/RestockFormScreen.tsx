@@ -16,6 +16,7 @@ import { DeletedProductScreen } from './DeletedProductScreen'
 import { RestockFields } from './RestockFields'
 import { StockPreview } from './StockPreview'
 import { useRestockForm, type RestockFormHandle } from './useRestockForm'
+import { useStockFormProduct } from './useStockFormProduct'
 import type { ScreenProps } from '../navigation/routes'
 
 interface RestockPreviewProps {
@@ -95,7 +96,7 @@ function RestockForm({ product, restock }: { product: Product; restock?: Restock
 }
 
 export function RestockFormScreen({ route }: ScreenProps<'RestockForm'>): ReactNode {
-  const product = useInitialRecord('product', route.params.productId)
+  const product = useStockFormProduct(route.params.productId)
   const restock = useInitialRecord('restock', route.params.restockId)
   return product ? <RestockForm product={product} restock={restock} /> : <DeletedProductScreen />
 }

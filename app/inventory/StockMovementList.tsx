@@ -10,7 +10,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { Text } from '@/components/ui/Text'
 import { SPACING } from '@/constants/theme'
-import { listStockMovements, type StockMovement } from '@/domain/productUsage'
+import type { StockMovement } from '@/domain/inventory'
+import { isUsage, listStockMovements } from '@/domain/productUsage'
 import { useDatabase } from '@/hooks/useAppStore'
 
 import { StockMovementRow } from './StockMovementRow'
@@ -30,9 +31,9 @@ const EMPTY_MESSAGES: Record<MovementFilter, string> = {
 }
 
 /** Recounts are listed with the restocks. */
-function matchesFilter({ recordType }: StockMovement, filter: MovementFilter): boolean {
+function matchesFilter(movement: StockMovement, filter: MovementFilter): boolean {
   if (filter === 'all') return true
-  return filter === 'uses' ? recordType === 'application' : recordType !== 'application'
+  return filter === 'uses' ? isUsage(movement) : !isUsage(movement)
 }
 
 interface StockMovementListProps {

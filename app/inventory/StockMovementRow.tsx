@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Fence from 'lucide-react-native/icons/fence'
 import PackagePlus from 'lucide-react-native/icons/package-plus'
 import type { ReactNode } from 'react'
 
@@ -7,12 +8,14 @@ import { ApplicationRow } from '@/components/ApplicationRow'
 import { IconTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
 import { formatDate } from '@/domain/dateFormat'
+import type { IsoDate } from '@/domain/dates'
+import type { StockMovement } from '@/domain/inventory'
 import { joinDetails } from '@/domain/labels'
-import type { StockMovement } from '@/domain/productUsage'
 import { findRecord } from '@/domain/queries'
 import { getOpeningStockId } from '@/domain/recordIds'
 import type { Application, Restock, StockAdjustment } from '@/domain/records'
 import { formatStockChange } from '@/domain/stockChange'
+import type { Unit } from '@/domain/units'
 import { useAppState, useToday } from '@/hooks/useAppStore'
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -66,21 +69,40 @@ function RecountRow({ recount }: { recount: StockAdjustment }): ReactNode {
   )
 }
 
+interface DeletedUsageRowProps {
+  date: IsoDate
+  /** Negative. */
+  quantity: number
+  unit: Unit
+}
+
+/** The entry is gone with its property, so the row opens nothing. */
+function DeletedUsageRow({ date, quantity, unit }: DeletedUsageRowProps): ReactNode {
+  return (
+    <ListRow
+      title="A deleted lawn"
+      subtitle={formatDate(date, useToday())}
+      leading={<IconTile icon={Fence} tone="other" />}
+      value={useFormatter().formatAmount(quantity, unit)}
+    />
+  )
+}
+
 function UsageRow({ application }: { application: Application }): ReactNode {
   const navigation = useNavigation()
   const formatter = useFormatter()
+  const today = useToday()
   const { id, propertyId, date, amount, unit, cost, areaSqFt } = application
   const propertyName = useAppState(
-    ({ database }) => findRecord(database, 'property', propertyId)?.name ?? '',
+    ({ database }) => findRecord(database, 'property', propertyId)?.name,
   )
+  if (propertyName === undefined)
+    return <DeletedUsageRow date={date} quantity={-amount} unit={unit} />
   return (
     <ApplicationRow
       application={application}
       title={propertyName}
-      subtitle={joinDetails(
-        formatDate(date, useToday()),
-        formatter.formatMeasure(areaSqFt, 'area'),
-      )}
+      subtitle={joinDetails(formatDate(date, today), formatter.formatMeasure(areaSqFt, 'area'))}
       value={formatter.formatAmount(-amount, unit)}
       valueCaption={cost === null ? 'No price' : formatter.formatMoney(cost)}
       onPress={() => navigation.navigate('ApplicationForm', { applicationId: id })}
@@ -90,6 +112,7 @@ function UsageRow({ application }: { application: Application }): ReactNode {
 
 export function StockMovementRow({ movement }: { movement: StockMovement }): ReactNode {
   if (movement.recordType === 'restock') return <RestockRow restock={movement} />
-  if (movement.recordType === 'stockAdjustment') return <RecountRow recount={movement} />
-  return <UsageRow application={movement} />
+  if (movement.recordType === 'application') return <UsageRow application={movement} />
+  if (movement.applicationId === null) return <RecountRow recount={movement} />
+  return <DeletedUsageRow date={movement.date} quantity={movement.quantity} unit={movement.unit} />
 }

@@ -1,4 +1,5 @@
-import { fillField, openTab, pressButton, selectOption } from '../appDriver'
+import { fillField, findControl, openTab, pressButton, selectOption } from '../appDriver'
+import { receiveDeletion, receiveFixture } from '../syncDriver'
 
 const BLANK = { scenario: 'blank' }
 const ENTHUSIAST = { scenario: 'enthusiast' }
@@ -64,6 +65,28 @@ export const STATES = [
     name: 'inventory-detail-negative',
     parameters: EXTREMES,
     open: (page) => openProduct(page, /^Liquid 18-0-1, Restock/),
+  },
+  {
+    name: 'inventory-detail-deleted-lawn',
+    parameters: ENTHUSIAST,
+    async open(page) {
+      await pressButton(page, 'Front, switch lawn')
+      await pressButton(page, 'Edit Side yard')
+      await pressButton(page, 'Delete lawn')
+      await findControl(page, 'button', 'Delete lawn').last().click()
+      await openProduct(page)
+      await page.getByText('A deleted lawn').first().scrollIntoViewIfNeeded()
+    },
+  },
+  {
+    name: 'inventory-detail-deleted',
+    async open(page) {
+      await receiveFixture(page)
+      await openProduct(page)
+      await receiveDeletion(page, 'product-1')
+      await page.getByText('This product was deleted').waitFor()
+      await page.getByText('Found your lawn').waitFor({ state: 'hidden' })
+    },
   },
   { name: 'inventory-product-new', parameters: BLANK, open: openNewProductForm },
   {
