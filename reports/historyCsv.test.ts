@@ -92,3 +92,10 @@ it.each(['=1+1', '+1', '-2 in', '@SUM(A1)', '=1+1\nsecond line'])(
     expect(exportRow(createMow({ note })).Note).toBe(`'${note}`)
   },
 )
+
+it.each([
+  ['Product', 'productName', '10-10-10'],
+  ['Spreader setting', 'spreaderSetting', '3/4'],
+])('marks a %s that resembles a date as text', (column, fieldName, text) => {
+  expect(exportRow(createApplication({ [fieldName]: text }))[column]).toBe(`'${text}`)
+})

@@ -46,6 +46,12 @@ const BYTE_ORDER_MARK = '\ufeff'
 /** The default pattern of `escapeFormulae` misses text that has more than one line. */
 const FORMULA_PREFIX = /^[=+\-@\t\r]/
 
+/** A spreadsheet reads the product name "10-10-10" and the spreader setting "3/4" as dates. */
+const DATE_LIKE_TEXT = /^\d{1,2}([-/]\d{1,2}){1,2}$/
+
+/** Matching cells get a leading apostrophe, which keeps them text. */
+const ESCAPED_TEXT = new RegExp(`${FORMULA_PREFIX.source}|${DATE_LIKE_TEXT.source}`)
+
 const MAX_DECIMALS = 6
 
 /** No digit groups and no exponent, so that a spreadsheet reads a number. */
@@ -115,7 +121,7 @@ export function createHistoryCsv(
   const delimiter = formatter.decimalSeparator === ',' ? ';' : ','
   const csv = unparse(
     { fields: [...COLUMNS], data: rows },
-    { delimiter, escapeFormulae: FORMULA_PREFIX },
+    { delimiter, escapeFormulae: ESCAPED_TEXT },
   )
   return BYTE_ORDER_MARK + csv
 }
