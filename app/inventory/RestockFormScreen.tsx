@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { FormScreen } from '@/components/form/FormScreen'
+import { useDeleteAction } from '@/components/form/useDeleteAction'
 import type { SaveResult } from '@/components/form/useFormSave'
 import { getProductStock, previewRestock, type Stock } from '@/domain/inventory'
 import type { Draft, Product, Restock } from '@/domain/records'
 import type { RestockValues } from '@/domain/restockInput'
 import { useAppStore, useDatabase, useNewRecordId } from '@/hooks/useAppStore'
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { saveRestock } from '@/store/stockActions'
@@ -58,7 +58,7 @@ function RestockPreview({ form, product, parseInput }: RestockPreviewProps): Rea
 function RestockForm({ product, restock }: { product: Product; restock?: Restock }): ReactNode {
   const store = useAppStore()
   const newId = useNewRecordId()
-  const deleteWithUndo = useDeleteWithUndo()
+  const deleteAction = useDeleteAction(restock, 'Restock')
   const { form, schema } = useRestockForm(product, restock)
 
   function createDraft(values: RestockValues): Draft<Restock> {
@@ -82,12 +82,7 @@ function RestockForm({ product, restock }: { product: Product; restock?: Restock
       form={form}
       saveLabel="Save restock"
       onSave={saveValues}
-      deleteAction={
-        restock && {
-          label: 'Delete restock',
-          onDelete: () => deleteWithUndo(restock, 'Restock deleted'),
-        }
-      }
+      deleteAction={deleteAction}
       pinnedContent={<RestockPreview form={form} product={product} parseInput={parseInput} />}
     >
       <RestockFields form={form} product={product} />
