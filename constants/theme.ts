@@ -23,6 +23,8 @@ export const MIN_TOUCH_SIZE = 44
 
 /** The largest factor by which the system's text size setting enlarges text. */
 export const MAX_FONT_SCALE = 2
+/** A header does not scroll away, so its text grows less. */
+export const MAX_HEADER_FONT_SCALE = 1.4
 
 /** Content is a centred column of this width on tablets. */
 export const MAX_CONTENT_WIDTH = 600

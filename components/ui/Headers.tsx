@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { MIN_TOUCH_SIZE } from '@/constants/theme'
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE } from '@/constants/theme'
 
 import { IconButton } from './IconButton'
 import { Column, Row } from './Layout'
@@ -26,7 +26,11 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactNode 
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -36,6 +40,9 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactNode 
   )
 }
 
+/** A longer title, such as a product's name, uses the smaller size. */
+const MAX_LARGE_TITLE_LENGTH = 32
+
 /** The centred header of a pushed screen. It has room for one action. */
 export function StackHeader({
   title,
@@ -44,20 +51,25 @@ export function StackHeader({
   isForm,
 }: HeaderProps & { isForm?: boolean }): ReactNode {
   const navigation = useNavigation()
+
+  function closeScreen(): void {
+    // A second tap during the transition would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
   return (
     <Row gap="sm">
       <IconButton
         icon={isForm ? X : ArrowLeft}
         accessibilityLabel={isForm ? 'Close' : 'Back'}
-        onPress={navigation.goBack}
+        onPress={closeScreen}
       />
       <Column gap="none" isFlexible>
         <Text
           role="heading"
-          variant="section"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'rowTitle' : 'section'}
           align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {title}
         </Text>
@@ -66,8 +78,7 @@ export function StackHeader({
             variant="caption"
             color="textSecondary"
             align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -22,6 +22,7 @@ interface TextProps extends NativeTextProps {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   sheetTitle: 1.6,
+  section: 1.75,
   figureLarge: 1.25,
   figureMedium: 1.4,
   figure: 1.6,
