@@ -32,6 +32,7 @@ export function createDevServices(parameters: URLSearchParams): Services {
     },
     systemUi: {
       hideSplashScreen: () => undefined,
+      moveScreenReaderFocus: () => undefined,
       applyAppearance: (_appearance, backgroundColor) =>
         document.body.style.setProperty('background', backgroundColor),
     },

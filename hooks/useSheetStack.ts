@@ -1,9 +1,9 @@
 import { useEffect, useId } from 'react'
 
-import { useOverlayState, useOverlayStore } from './useOverlay'
+import { useOverlayStore } from './useOverlay'
 
-/** Registers an open sheet while mounted, and returns whether no other sheet covers it. */
-export function useSheetStack(): boolean {
+/** Registers an open sheet while mounted, and returns its id in `openSheetIds`. */
+export function useSheetStack(): string {
   const sheetId = useId()
   const store = useOverlayStore()
   useEffect(() => {
@@ -17,5 +17,5 @@ export function useSheetStack(): boolean {
         openSheetIds: openSheetIds.filter((id) => id !== sheetId),
       }))
   }, [store, sheetId])
-  return useOverlayState(({ openSheetIds }) => openSheetIds.at(-1) === sheetId)
+  return sheetId
 }

@@ -21,7 +21,11 @@ export function createTestServices({ records = [], today = TODAY, ...overrides }
     printer: { sharePdf: jest.fn(async () => undefined) },
     files: { shareTextFile: jest.fn(async () => undefined), pickFile: jest.fn(async () => null) },
     haptics: { notifySuccess: jest.fn(), notifyWarning: jest.fn() },
-    systemUi: { hideSplashScreen: jest.fn(), applyAppearance: jest.fn() },
+    systemUi: {
+      hideSplashScreen: jest.fn(),
+      applyAppearance: jest.fn(),
+      moveScreenReaderFocus: jest.fn(),
+    },
     locale: US_LOCALE,
     appVersion: '1.0.0',
     openSystemSettings: jest.fn(async () => undefined),

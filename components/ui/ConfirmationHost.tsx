@@ -21,7 +21,10 @@ export function ConfirmationHost(): ReactNode {
     resolve(result)
   }
   const confirmProps = { label: confirmLabel, onPress: () => closeWithResult('confirmed') }
-  const cancelProps = { label: cancelLabel ?? 'Cancel', onPress: () => closeWithResult('cancelled') }
+  const cancelProps = {
+    label: cancelLabel ?? 'Cancel',
+    onPress: () => closeWithResult('cancelled'),
+  }
 
   return (
     <Sheet

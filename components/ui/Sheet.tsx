@@ -5,30 +5,18 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, type ReactNode } from 'react'
-import { Keyboard, useWindowDimensions, View } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Keyboard, useWindowDimensions, View, type Text } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme'
 import { useAndroidBack } from '@/hooks/useAndroidBack'
+import { useServices } from '@/hooks/useAppStore'
 import { useSheetStack } from '@/hooks/useSheetStack'
 import { createThemedStyles } from '@/hooks/useTheme'
 
-import { IconButton } from './IconButton'
-import { Column, Row } from './Layout'
-import { Text } from './Text'
-
-interface SheetProps {
-  title: string
-  subtitle?: string
-  /** Sits before the title. */
-  leading?: ReactNode
-  /** Called when the user dismisses the sheet; the parent must then stop rendering it. */
-  onClose(): void
-  children: ReactNode
-}
+import { SheetContent } from './SheetContent'
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader'
 
 const ANIMATION_CONFIG = { duration: 260 }
 
@@ -61,19 +49,27 @@ function Handle(): ReactNode {
  * A bottom sheet that is open while it is rendered: `{isOpen && <Sheet ... />}`. Its children
  * render in a portal at the app's root, outside any context that a screen provides.
  */
-export function Sheet({ title, subtitle, leading, onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles()
+export function Sheet({
+  children,
+  ...headerProps
+}: SheetHeaderProps & { children: ReactNode }): ReactNode {
+  const { onClose } = headerProps
+  const { systemUi } = useServices()
+  const titleRef = useRef<Text>(null)
   const modalRef = useRef<BottomSheetModal>(null)
   const safeArea = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const keyboardHeight = useKeyboardState((state) => state.height)
-  const isTopmost = useSheetStack()
+  const sheetId = useSheetStack()
   useAndroidBack(onClose)
 
   useEffect(() => {
     Keyboard.dismiss()
     modalRef.current?.present()
   }, [])
+
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) systemUi.moveScreenReaderFocus(titleRef.current)
+  }
 
   function handleDismiss(): void {
     // The modal also reports the closing animation that follows an unmount, which cleared the ref.
@@ -93,36 +89,14 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal={isTopmost}
-          aria-hidden={!isTopmost}
-          accessibilityLabel={title}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: Math.max(keyboardHeight, safeArea.bottom) + SPACING.lg },
-          ]}
-        >
-          <Row>
-            {leading}
-            <Column gap="none" isFlexible>
-              <Text role="heading" variant="sheetTitle">
-                {title}
-              </Text>
-              {!!subtitle && (
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon={X} variant="muted" accessibilityLabel="Dismiss" onPress={onClose} />
-          </Row>
+        <SheetContent sheetId={sheetId} onClose={onClose}>
+          <SheetHeader titleRef={titleRef} {...headerProps} />
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   )
@@ -150,6 +124,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   rows: { marginHorizontal: -SPACING.lg },
 }))

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { Appearance } from 'react-native'
+import { AccessibilityInfo, Appearance } from 'react-native'
 
 import type { SystemUiService } from '../systemUi'
 
@@ -13,5 +13,6 @@ export function createNativeSystemUi(): SystemUiService {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance)
       void setBackgroundColorAsync(backgroundColor)
     },
+    moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   }
 }
