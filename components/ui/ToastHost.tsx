@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated'
 
 import { RADIUS, SPACING } from '@/constants/theme'
 import { useContentInsets } from '@/hooks/useContentInsets'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { useOverlayState, useOverlayStore } from '@/hooks/useOverlay'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -14,7 +15,7 @@ import { TextButton } from './TextButton'
 const MESSAGE_DURATION_MS = 3000
 const ACTION_DURATION_MS = 8000
 /** Clears the tab bar, and the pinned button of a form. */
-const BOTTOM_OFFSET = 92
+const BOTTOM_OFFSET = 80
 
 /** Draws the toast that `useShowToast` asks for. */
 export function ToastHost(): ReactNode {
@@ -23,6 +24,7 @@ export function ToastHost(): ReactNode {
   const toast = useOverlayState((state) => state.toast)
   const isFabVisible = useOverlayState((state) => state.isFabVisible)
   const { horizontal, bottom } = useContentInsets()
+  const keyboardHeight = useKeyboardHeight()
 
   useEffect(() => {
     if (!toast) return undefined
@@ -39,7 +41,7 @@ export function ToastHost(): ReactNode {
   const position = {
     left: horizontal,
     right: horizontal + (isFabVisible ? FAB_SIZE + SPACING.sm : 0),
-    bottom: bottom + BOTTOM_OFFSET,
+    bottom: Math.max(keyboardHeight, bottom, SPACING.sm) + BOTTOM_OFFSET,
   }
   return (
     <Animated.View
