@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Input } from '@/components/form/Input'
+import { SearchInput } from '@/components/form/SearchInput'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { IconTile } from '@/components/ui/IconTile'
@@ -94,9 +94,7 @@ export function PropertySheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Sheet title="Your lawns" subtitle="With this season’s nitrogen" onClose={onClose}>
       {isLongList && addButton}
-      {isLongList && (
-        <Input label="Search lawns" value={query} onChangeText={setQuery} autoCorrect={false} />
-      )}
+      {isLongList && <SearchInput label="Search lawns" onChangeText={setQuery} />}
       {matchingProperties.length === 0 && <Text color="textSecondary">No lawn has that name.</Text>}
       <SheetRows>
         {matchingProperties.map((property) => (

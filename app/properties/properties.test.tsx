@@ -37,6 +37,18 @@ it('remembers the selected lawn after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Side, switch lawn' })).toBeVisible()
 })
 
+it('filters a long list of lawns by name', async () => {
+  const clientProperties = Array.from({ length: 7 }, (_, index) =>
+    createProperty({ id: `client-${index}`, name: `Client ${index}` }),
+  )
+  await renderApp({ records: [SIDE_PROPERTY, ...clientProperties] })
+  await pressButton(/switch lawn$/)
+
+  await fillField('Search lawns', 'sid')
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName(/^Side/)
+})
+
 it('selects a lawn that was just added', async () => {
   await renderApp({ records: [createProperty()] })
   await pressButton('Front, switch lawn')

@@ -10,7 +10,7 @@ import { filterByName } from '@/domain/search'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { Input } from './Input'
+import { SearchInput } from './SearchInput'
 import { CategoryTile, IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
 import { OptionRow } from '../ui/OptionSheet'
@@ -61,7 +61,7 @@ export function ProductSheet(props: ProductSheetProps): ReactNode {
   return (
     <Sheet title="Choose a product" onClose={onClose}>
       {products.length >= MIN_SEARCHABLE_PRODUCT_COUNT && (
-        <Input label="Search products" value={query} onChangeText={setQuery} autoCorrect={false} />
+        <SearchInput label="Search products" onChangeText={setQuery} />
       )}
       {products.length > 0 && matchingProducts.length === 0 && (
         <Text color="textSecondary">No product has that name.</Text>
