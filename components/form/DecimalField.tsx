@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 
 import type { DecimalInput } from '@/domain/fieldSchemas'
 import type { Measure } from '@/domain/measures'
@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 
 import type { FieldProps } from './fieldProps'
 import { Input, type InputProps } from './Input'
+import { useInputBinding } from './useInputBinding'
 
 interface DecimalProps extends Omit<InputProps, 'value'> {
   /** Scales a stored number for display and supplies the default suffix. Match the schema's. */
@@ -39,18 +40,5 @@ export function DecimalField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: FieldProps<Values, Output> & DecimalProps): ReactNode {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name })
-  return (
-    <NumberInput
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...inputProps}
-    />
-  )
+  return <NumberInput {...useInputBinding({ control, name })} {...inputProps} />
 }
