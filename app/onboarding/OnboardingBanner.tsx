@@ -45,6 +45,7 @@ export function OnboardingBanner(): ReactNode {
       }}
     >
       {isFocused && <StatusBar style="light" />}
+      <View style={styles.overscroll} />
       <StripedBackground />
       <Column gap="xs" style={{ paddingHorizontal: horizontal + SPACING.xs }}>
         <Row gap="sm" style={styles.brand}>
@@ -74,6 +75,14 @@ export function OnboardingBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Fills the gap that iOS opens above the content when it is pulled down.
+  overscroll: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: 1000,
+    backgroundColor: BRAND_COLORS.gradient[0],
+  },
   brand: { marginBottom: SPACING.lg },
   tagline: { maxWidth: 290 },
   grass: { marginTop: SPACING.lg },

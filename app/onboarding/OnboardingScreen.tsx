@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
 import { SaveButton } from '@/components/form/SaveButton'
 import { useFormSave } from '@/components/form/useFormSave'
@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme'
 import { addProperty } from '@/store/propertyActions'
 
 import { OnboardingBanner } from './OnboardingBanner'
+import { StatusBarBackground } from './StatusBarBackground'
 import type { ScreenProps } from '../navigation/routes'
 import { PropertyFields } from '../properties/PropertyFields'
 import { usePropertyForm } from '../properties/usePropertyForm'
@@ -21,6 +22,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const { colors } = useTheme()
   const id = useNewRecordId()
   const form = usePropertyForm()
+  const [isScrolled, setIsScrolled] = useState(false)
   const { status, submitForm } = useFormSave({
     form,
     async onSave(values) {
@@ -30,23 +32,29 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   })
 
   return (
-    <Screen footer={<SaveButton label="Add lawn" status={status} onPress={submitForm} />}>
-      <OnboardingBanner />
-      <PropertyFields control={form.control} />
-      <Column gap="none">
-        <Row gap="sm" justify="center">
-          <ShieldCheck size={16} color={colors.textSecondary} />
-          <Text variant="caption" color="textSecondary">
-            No account. No tracking.
-          </Text>
-        </Row>
-        <Button
-          variant="text"
-          size="small"
-          label="I already use Sward"
-          onPress={() => navigation.navigate('ExistingData')}
-        />
-      </Column>
-    </Screen>
+    <>
+      <Screen
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        footer={<SaveButton label="Add lawn" status={status} onPress={submitForm} />}
+      >
+        <OnboardingBanner />
+        <PropertyFields control={form.control} />
+        <Column gap="none">
+          <Row gap="sm" justify="center">
+            <ShieldCheck size={16} color={colors.textSecondary} />
+            <Text variant="caption" color="textSecondary">
+              No account. No tracking.
+            </Text>
+          </Row>
+          <Button
+            variant="text"
+            size="small"
+            label="I already use Sward"
+            onPress={() => navigation.navigate('ExistingData')}
+          />
+        </Column>
+      </Screen>
+      {isScrolled && <StatusBarBackground />}
+    </>
   )
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ScrollViewProps } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -17,6 +17,7 @@ interface ScreenProps {
   fab?: ReactNode
   /** False for a child that scrolls by itself; give that list `useListContentStyle()`. */
   isScrollable?: boolean
+  onScroll?: ScrollViewProps['onScroll']
   children: ReactNode
 }
 
@@ -32,6 +33,7 @@ export function Screen({
   footer,
   fab,
   isScrollable = true,
+  onScroll,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles()
@@ -56,6 +58,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={Math.max(0, footerHeight - bottom) + SPACING.xxl + SPACING.lg}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
           contentContainerStyle={[
             styles.content,
             !!header && styles.contentBelowHeader,

@@ -9,6 +9,10 @@ export const STATES = [
       await pressButton(page, 'Add lawn')
     },
   },
+  {
+    name: 'onboarding-scrolled',
+    open: (page) => page.getByText('I already use Sward').scrollIntoViewIfNeeded(),
+  },
   { name: 'onboarding-grass-types', open: (page) => pressButton(page, /^Grass type/) },
   { name: 'dashboard-empty', open: addFirstProperty },
   {
