@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { GERMAN_LOCALE } from '@/dev/locales'
+import * as decimalParser from '@/domain/parseDecimal'
 import { getProperties } from '@/domain/queries'
 import { readStoredDatabase } from '@/test/createTestServices'
 import { advanceTime, fillField, pressButton, renderApp, selectOption } from '@/test/renderApp'
@@ -29,6 +31,31 @@ it('reports a failed write and gives no success haptic', async () => {
 
   expect(screen.getByText('Not saved')).toBeVisible()
   expect(services.haptics.notifySuccess).not.toHaveBeenCalled()
+})
+
+it('announces each rejected save to a screen reader', async () => {
+  await renderFilledForm('0')
+  await pressButton('Add lawn')
+  AccessibilityInfo.announceForAccessibility.mockClear()
+
+  await pressButton('Add lawn')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Not saved. Check the marked fields.',
+  )
+})
+
+it('accepts another save after the validation threw', async () => {
+  await renderFilledForm('5000')
+  jest.spyOn(decimalParser, 'parseDecimal').mockImplementationOnce(() => {
+    throw new Error('validation failed')
+  })
+  await pressButton('Add lawn')
+  expect(screen.getByText('Not saved')).toBeVisible()
+
+  await pressButton('Add lawn')
+
+  expect(screen.getByText('Lawn added')).toBeVisible()
 })
 
 it('saves once on a double tap', async () => {

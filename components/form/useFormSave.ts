@@ -36,12 +36,7 @@ export function useFormSave<Values extends FieldValues, Output>({
   async function saveValues(values: Output): Promise<void> {
     Keyboard.dismiss()
     setStatus('saving')
-    let result: SaveResult
-    try {
-      result = await onSave(values)
-    } catch {
-      return unlockWithStatus('failed')
-    }
+    const result = await onSave(values)
     if (!result) return unlockWithStatus('idle')
     haptics.notifySuccess()
     showToast(result)
@@ -51,7 +46,13 @@ export function useFormSave<Values extends FieldValues, Output>({
   async function submitForm(): Promise<void> {
     if (isLocked.current) return
     isLocked.current = true
-    await form.handleSubmit(saveValues, () => unlockWithStatus('invalid'))()
+    // A repeated failure must change the status again, so that it is announced again.
+    setStatus('idle')
+    try {
+      await form.handleSubmit(saveValues, () => unlockWithStatus('invalid'))()
+    } catch {
+      unlockWithStatus('failed')
+    }
   }
 
   return { status, submitForm }
