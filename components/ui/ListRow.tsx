@@ -64,7 +64,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           )}
         </View>
         {value !== undefined && (
-          <View style={!isStacked && styles.values}>
+          <View style={isStacked ? styles.stackedValues : styles.values}>
             <Text variant="rowTitle" tone={valueTone} align={valueAlign} isTabular>
               {value}
             </Text>
@@ -124,4 +124,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flexShrink: 1 },
   values: { maxWidth: '55%' },
+  stackedValues: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 }))

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme'
+import { useContentInsets } from '@/hooks/useContentInsets'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -13,6 +14,21 @@ export interface SegmentedControlProps<Value> {
   onChange(value: Value): void
 }
 
+/** In points, for the `label` text variant. */
+const AVERAGE_CHARACTER_WIDTH = 7.8
+const TRACK_PADDING = 3
+
+/** Estimates whether each of `labels` fits an equal share of a control inside a card. */
+function useHasEqualWidths(labels: string[]): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  const { horizontal } = useContentInsets()
+  const segmentWidth = (width - 2 * (horizontal + SPACING.lg + TRACK_PADDING)) / labels.length
+  return labels.every(
+    (label) => label.length * AVERAGE_CHARACTER_WIDTH * fontScale + 2 * SPACING.xs <= segmentWidth,
+  )
+}
+
+/** Segments are equal where their labels fit; otherwise they follow their labels and can wrap. */
 export function SegmentedControl<Value>({
   accessibilityLabel,
   options,
@@ -20,6 +36,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles()
+  const hasEqualWidths = useHasEqualWidths(options.map(({ label }) => label))
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -33,6 +50,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              hasEqualWidths && styles.equalWidth,
               isSelected && styles.selected,
               pressed && styles.pressed,
             ]}
@@ -47,8 +65,6 @@ export function SegmentedControl<Value>({
   )
 }
 
-const TRACK_PADDING = 3
-
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
@@ -61,9 +77,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.field - TRACK_PADDING,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },
   pressed: { opacity: 0.6 },
 }))

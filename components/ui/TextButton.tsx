@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: -SPACING.md,
     marginHorizontal: -SPACING.sm,
+    paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.sm,
   },
   pressed: { opacity: 0.55 },
