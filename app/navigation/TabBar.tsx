@@ -9,7 +9,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import House from 'lucide-react-native/icons/house'
 import Package from 'lucide-react-native/icons/package'
 import { use, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { PressableScale } from '@/components/ui/PressableScale'
 import { Text } from '@/components/ui/Text'
@@ -26,6 +26,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Inventory: Package,
   Calculator,
 }
+
+/** VoiceOver announces a tab and its position only inside the iOS trait `tabbar`. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist'
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles()
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]}
     >
       <View style={styles.underlay} />
-      <View role="tablist" style={styles.bar}>
+      <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.bar}>
         {state.routes.map((route, routeIndex) => {
           const isSelected = routeIndex === state.index
           const Icon = TAB_ICONS[route.name as keyof TabParamList]
