@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Settings from 'lucide-react-native/icons/settings'
 import { useState, type ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
+import { MAX_HEADER_FONT_SCALE } from '@/constants/theme'
 import { joinDetails } from '@/domain/labels'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -35,17 +36,14 @@ export function DashboardHeader(): ReactNode {
         <Row gap="sm">
           <Text
             variant={name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title'}
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.name}
           >
             {name}
           </Text>
-          <View>
-            <ChevronDown size={22} color={colors.text} />
-          </View>
+          <ChevronDown size={22} color={colors.text} style={styles.chevron} />
         </Row>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {joinDetails(formatter.formatMeasure(areaSqFt, 'area'), grassType)}
         </Text>
       </Pressable>
@@ -62,5 +60,6 @@ export function DashboardHeader(): ReactNode {
 const styles = StyleSheet.create({
   switcher: { flex: 1 },
   name: { flexShrink: 1 },
+  chevron: { flexShrink: 0 },
   pressed: { opacity: 0.55 },
 })

@@ -44,6 +44,26 @@ it('says how many feedings are not counted', async () => {
   expect(screen.getByText('1 feeding not counted')).toBeVisible()
 })
 
+it('shows a dash and the reason when every feeding is uncounted', async () => {
+  await renderDashboard(createApplication({ form: 'liquid', unit: 'gal' }), createSeasonGoal())
+
+  expect(screen.getByRole('button', SUMMARY_CARD)).toHaveAccessibleName(
+    /, – of .*, No total until a density is added$/,
+  )
+})
+
+it('omits the plan section in a season without entries or plans', async () => {
+  await renderDashboard()
+
+  expect(screen.queryByText('Up next')).toBeNull()
+})
+
+it('lists a plan in a season without entries', async () => {
+  await renderDashboard(createPlan())
+
+  expect(screen.getByText('Up next')).toBeVisible()
+})
+
 it('counts only the mows of this season', async () => {
   await renderDashboard(createMow({ date: '2026-12-31' }), createMow(), createMow())
 

@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
-import { Row } from '@/components/ui/Layout'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { ProgressBar, type BarSegment } from '@/components/ui/ProgressBar'
 import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
-import { Text } from '@/components/ui/Text'
-import { TextButton } from '@/components/ui/TextButton'
 import { BRAND_COLORS } from '@/constants/colors'
-import { SPACING } from '@/constants/theme'
 import type { Formatter } from '@/domain/formatter'
 import { getGoalProgress } from '@/domain/goals'
 import { formatCount } from '@/domain/labels'
+import { describeProgress } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
+
+import { SetGoalButton, SummaryFooter, type ProgressText } from './SummaryFooter'
+import { isTotalUnknown } from '../nitrogen/seasonText'
 
 const HATCH_PATH = Array.from({ length: 80 }, (_, lineIndex) => `M${lineIndex * 7} -1l-9 12`).join(
   '',
@@ -47,18 +47,16 @@ function listBarSegments({
   ]
 }
 
-function describeProgress(
-  { progress }: SeasonSummary,
-  formatter: Formatter,
-): { figure: string; suffix: string } | null {
-  if (progress.status === 'under')
-    return { figure: formatter.formatNitrogen(progress.remainingLbPer1k), suffix: ' to go' }
-  if (progress.status === 'over')
-    return { figure: formatter.formatNitrogen(progress.excessLbPer1k), suffix: ' over your goal' }
-  return progress.status === 'met' ? { figure: 'Goal met', suffix: '' } : null
+function describeGoalStatus(summary: SeasonSummary, formatter: Formatter): ProgressText | null {
+  if (summary.goalLbPer1k === null) return null
+  if (isTotalUnknown(summary)) return { figure: '', suffix: 'No total until a density is added' }
+  const text = describeProgress(summary.progress, false, formatter)
+  const figure = summary.progress.status === 'met' ? text : text.slice(0, text.indexOf(' '))
+  return { figure, suffix: text.slice(figure.length) }
 }
 
 function describeOutlook(summary: SeasonSummary, formatter: Formatter): string {
+  if (isTotalUnknown(summary)) return ''
   if (summary.plannedContributions.length > 0)
     return `Plans take you to ${formatter.formatNitrogen(summary.projectedLbPer1k)}`
   return summary.contributions.length > 0
@@ -73,11 +71,11 @@ export function NitrogenSummaryCard({ summary }: { summary: SeasonSummary }): Re
   const { season, goalLbPer1k, totalLbPer1k } = summary
 
   const title = `Nitrogen · ${getSeasonLabel(season)} season`
-  const total = formatter.formatNitrogen(totalLbPer1k)
+  const total = isTotalUnknown(summary) ? '–' : formatter.formatNitrogen(totalLbPer1k)
   const unitLabel = formatter.measures.nitrogenRate.label
   const unit =
     goalLbPer1k === null ? unitLabel : `of ${formatter.formatNitrogen(goalLbPer1k)} ${unitLabel}`
-  const progress = describeProgress(summary, formatter)
+  const progress = describeGoalStatus(summary, formatter)
   const outlook = describeOutlook(summary, formatter)
   const spokenParts = [
     title,
@@ -99,40 +97,10 @@ export function NitrogenSummaryCard({ summary }: { summary: SeasonSummary }): Re
             maxValue={goalLbPer1k ?? 0}
             trackColor={BRAND_COLORS.track}
           />
-          <Row justify="space-between" isWrapping style={styles.footer}>
-            <Text variant="caption" color="onBrandSecondary">
-              <Text variant="captionStrong" color="highlight">
-                {progress?.figure}
-              </Text>
-              {progress?.suffix ?? ' '}
-            </Text>
-            <Text
-              variant="caption"
-              color="onBrandSecondary"
-              align="right"
-              style={!progress && styles.besideButton}
-            >
-              {outlook}
-            </Text>
-          </Row>
+          <SummaryFooter progress={progress} outlook={outlook} />
         </SummaryCard>
       </PressableScale>
-      {/* A sibling of the card, because a screen reader cannot reach a button inside a button. */}
-      {!progress && (
-        <View style={styles.goalButton}>
-          <TextButton
-            label="Set a goal"
-            color="highlight"
-            onPress={() => navigation.navigate('GoalForm')}
-          />
-        </View>
-      )}
+      {!progress && <SetGoalButton />}
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  footer: { marginTop: 2 },
-  besideButton: { maxWidth: '55%' },
-  goalButton: { position: 'absolute', left: SPACING.gutter, bottom: SPACING.gutter },
-})
