@@ -7,7 +7,7 @@ import type { Measure } from './measures'
 import { memoizeByReference } from './memoize'
 import { calculateNitrogenRate } from './nitrogen'
 import type { Analysis, QuantityMode } from './records'
-import { getConvertibleUnits, type Unit } from './units'
+import { convertAmount, getConvertibleUnits, type Unit } from './units'
 
 /** How much of which product went on what area: the source of every live figure. */
 export interface Usage extends Analysis {
@@ -67,4 +67,19 @@ export function toQuantityInput(usage: Usage | null, mode: QuantityMode): Decima
   if (mode === 'amount') return usage.amount
   if (mode === 'productRate') return calculateRatePer1k(usage.amount, usage.areaSqFt)
   return usage.nLbPer1k || ''
+}
+
+/** Converts a stored or computed quantity to `toUnit`. Typed text stays as it is. */
+export function convertQuantity(
+  { quantity, unit, analysis }: Pick<ApplicationInput, 'quantity' | 'unit' | 'analysis'>,
+  toUnit: Unit,
+  formatter: Formatter,
+): DecimalInput {
+  if (typeof quantity === 'string') return quantity
+  const densityLbPerGal = readDecimal(
+    analysis.densityLbPerGal,
+    formatter,
+    formatter.measures.density,
+  )
+  return convertAmount({ amount: quantity, fromUnit: unit, toUnit, densityLbPerGal }) ?? quantity
 }

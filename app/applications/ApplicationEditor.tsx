@@ -8,7 +8,7 @@ import { TypeField } from '@/components/applicationFields/TypeField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { useDeleteAction } from '@/components/form/useDeleteAction'
 import { Card } from '@/components/ui/Card'
-import type { ApplicationTarget } from '@/domain/applicationDraft'
+import { getPropertyAreaSqFt, type ApplicationTarget } from '@/domain/applicationDraft'
 import type { ApplicationInput } from '@/domain/applicationInput'
 
 import { DetailFields } from './DetailFields'
@@ -45,7 +45,7 @@ export function ApplicationEditor({ target, initialInput }: ApplicationEditorPro
         <TypeField />
         <Card>
           <ProductFields original={original} />
-          <DateAreaFields areaLabel="Area treated" />
+          <DateAreaFields areaLabel="Area treated" propertyAreaSqFt={getPropertyAreaSqFt(target)} />
           <QuantityFields amountLabel="Amount used" />
           <QuantitySummary {...partProps} />
         </Card>

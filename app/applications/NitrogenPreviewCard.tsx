@@ -80,23 +80,22 @@ export function NitrogenPreviewCard({
   const formatter = useFormatter()
   const preview = previewNitrogen(baseline, usage)
   const { totalLbPer1k, goalLbPer1k } = baseline
+  const rateText = formatNitrogenRate(usage, formatter)
+  const addedText = preview && formatter.formatNitrogen(preview.addedLbPer1k)
   const addedFill = preview?.progress.status === 'over' ? BRAND_COLORS.overGoal : BRAND_COLORS.lime
 
   return (
     <>
       <SummaryCard title="This feeding">
-        <SummaryFigure
-          value={formatNitrogenRate(usage, formatter)}
-          unit={formatter.measures.nitrogenRate.label}
-        />
+        <SummaryFigure value={rateText} unit={formatter.measures.nitrogenRate.label} />
         {usage?.nLbPer1k === null && (
           <Text variant="caption" color="onBrandSecondary">
             Not counted until you add the density
           </Text>
         )}
-        {preview && preview.areaShare < 1 && (
+        {addedText && addedText !== rateText && (
           <Text variant="caption" color="onBrandSecondary">
-            {`On part of the lawn, so it adds ${formatter.formatNitrogen(preview.addedLbPer1k)} to the season`}
+            {`On part of the lawn, so it adds ${addedText} to the season`}
           </Text>
         )}
         <ProgressBar

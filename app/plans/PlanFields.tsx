@@ -12,14 +12,14 @@ import { hasCarrierField } from '@/domain/planInput'
 import type { PlanFormPartProps } from './usePlanForm'
 
 /** What will be applied, when, where and how much. */
-export function PlanFields({ form: { control } }: PlanFormPartProps): ReactNode {
+export function PlanFields({ form: { control }, target }: PlanFormPartProps): ReactNode {
   const hasCarrier = useWatch({ control, compute: hasCarrierField })
   return (
     <>
       <TypeField />
       <Card>
         <ProductFields />
-        <DateAreaFields areaLabel="Area to treat" />
+        <DateAreaFields areaLabel="Area to treat" propertyAreaSqFt={target.property.areaSqFt} />
         <QuantityFields amountLabel="Amount to use" />
         {hasCarrier && <CarrierField />}
       </Card>

@@ -5,7 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AreaField } from '../form/AreaField'
 import { DateField } from '../form/DateField'
 import { SPACING } from '@/constants/theme'
+import { readArea } from '@/domain/fieldSchemas'
 import { useToday } from '@/hooks/useAppStore'
+import { useFormatter } from '@/hooks/useFormatter'
 
 import { useApplicationFields } from './useApplicationFields'
 
@@ -14,8 +16,26 @@ const MIN_DATE_WIDTH = 112
 const MIN_DATE_WITH_YEAR_WIDTH = 160
 const MIN_AREA_WIDTH = 176
 
+/** Allows for a rounded figure of the property's area in another unit. */
+const AREA_TOLERANCE_RATIO = 1.01
+
+interface AreaProps {
+  areaLabel: string
+  propertyAreaSqFt: number
+}
+
+/** An area above the property's still saves, but is usually a typing error. */
+function TreatedAreaField({ areaLabel, propertyAreaSqFt }: AreaProps): ReactNode {
+  const formatter = useFormatter()
+  const { control } = useApplicationFields()
+  const areaSqFt = readArea(useWatch({ control, name: 'area' }), formatter) ?? 0
+  const isAboveProperty = areaSqFt > propertyAreaSqFt * AREA_TOLERANCE_RATIO
+  const hint = isAboveProperty ? 'More than the whole lawn' : undefined
+  return <AreaField control={control} name="area" label={areaLabel} hint={hint} />
+}
+
 /** Two columns of unequal width that stack when they do not fit. */
-export function DateAreaFields({ areaLabel }: { areaLabel: string }): ReactNode {
+export function DateAreaFields(areaProps: AreaProps): ReactNode {
   const { control } = useApplicationFields()
   const { fontScale } = useWindowDimensions()
   const date = useWatch({ control, name: 'date' })
@@ -27,7 +47,7 @@ export function DateAreaFields({ areaLabel }: { areaLabel: string }): ReactNode 
         <DateField control={control} name="date" />
       </View>
       <View style={[styles.cell, { flexBasis: MIN_AREA_WIDTH * fontScale }]}>
-        <AreaField control={control} name="area" label={areaLabel} />
+        <TreatedAreaField {...areaProps} />
       </View>
     </View>
   )

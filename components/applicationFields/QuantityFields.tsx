@@ -1,21 +1,15 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { DecimalField } from '../form/DecimalField'
 import { toUnitOptions, UnitButton } from '../form/UnitButton'
 import { SegmentedControl } from '../ui/SegmentedControl'
-import {
-  getQuantityMeasure,
-  listAvailableUnits,
-  readUsage,
-  toQuantityInput,
-} from '@/domain/applicationUsage'
-import { isBlank } from '@/domain/fieldSchemas'
-import { QUANTITY_MODES, type QuantityMode } from '@/domain/records'
+import { convertQuantity, getQuantityMeasure, listAvailableUnits } from '@/domain/applicationUsage'
+import type { QuantityMode } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { useApplicationFields } from './useApplicationFields'
-import { useIsNitrogenSource } from './useIsNitrogenSource'
+import { useQuantityMode } from './useQuantityMode'
 
 const MODE_LABELS: Record<QuantityMode, string> = {
   amount: 'Amount',
@@ -24,7 +18,7 @@ const MODE_LABELS: Record<QuantityMode, string> = {
 }
 
 function QuantityUnitButton(): ReactNode {
-  const { control, updateFields } = useApplicationFields()
+  const { control, getValues, updateFields } = useApplicationFields()
   const formatter = useFormatter()
   const [unit, productUnit, analysis] = useWatch({
     control,
@@ -37,18 +31,20 @@ function QuantityUnitButton(): ReactNode {
       title="Unit"
       options={toUnitOptions([...units])}
       value={unit}
-      onChange={(nextUnit) => updateFields({ unit: nextUnit })}
+      onChange={(nextUnit) =>
+        updateFields({
+          unit: nextUnit,
+          quantity: convertQuantity(getValues(), nextUnit, formatter),
+        })
+      }
     />
   )
 }
 
 export function QuantityFields({ amountLabel }: { amountLabel: string }): ReactNode {
-  const { control, getValues, updateFields } = useApplicationFields()
+  const { control } = useApplicationFields()
   const formatter = useFormatter()
-  const quantityMode = useWatch({ control, name: 'quantityMode' })
-  const isNitrogenSource = useIsNitrogenSource()
-  const hasTargetN = isNitrogenSource || quantityMode === 'targetN'
-  const modes = QUANTITY_MODES.filter((mode) => hasTargetN || mode !== 'targetN')
+  const { quantityMode, availableModes, selectMode } = useQuantityMode()
   const { productRate, nitrogenRate } = formatter.measures
   const fieldLabels: Record<QuantityMode, string> = {
     amount: amountLabel,
@@ -56,25 +52,11 @@ export function QuantityFields({ amountLabel }: { amountLabel: string }): ReactN
     targetN: 'Target nitrogen',
   }
 
-  const replaceBlankTargetN = useEffectEvent(() => {
-    if (quantityMode === 'targetN' && isBlank(getValues('quantity')))
-      updateFields({ quantityMode: 'productRate' })
-  })
-  useEffect(() => {
-    if (!isNitrogenSource) replaceBlankTargetN()
-  }, [isNitrogenSource])
-
-  function selectMode(nextMode: QuantityMode): void {
-    if (nextMode === quantityMode) return
-    const quantity = toQuantityInput(readUsage(getValues(), formatter), nextMode)
-    updateFields({ quantityMode: nextMode, quantity })
-  }
-
   return (
     <>
       <SegmentedControl
         accessibilityLabel="Enter the quantity as"
-        options={modes.map((value) => ({ value, label: MODE_LABELS[value] }))}
+        options={availableModes.map((value) => ({ value, label: MODE_LABELS[value] }))}
         value={quantityMode}
         onChange={selectMode}
       />

@@ -5,10 +5,10 @@ import {
   type ApplicationInput,
   type ProductInput,
 } from '@/domain/applicationInput'
-import { listAvailableUnits } from '@/domain/applicationUsage'
 import { isBlank } from '@/domain/fieldSchemas'
 import { getDefaultUnit } from '@/domain/products'
 import type { Application, Product, ProductForm } from '@/domain/records'
+import { getDimension } from '@/domain/units'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -26,11 +26,13 @@ export function useProductSelection(original?: Application): ProductSelection {
   const store = useAppStore()
   const formatter = useFormatter()
 
-  /** A quantity that is already entered keeps its unit when the new product allows it. */
+  /** An entered amount or product rate keeps its unit within the new product's dimension. */
   function replaceProduct(productInput: ProductInput & Partial<ApplicationInput>): void {
-    const { quantity, unit } = getValues()
+    const { quantityMode, quantity, unit } = getValues()
     const isUnitKept =
-      !isBlank(quantity) && listAvailableUnits(productInput, formatter).includes(unit)
+      quantityMode !== 'targetN' &&
+      !isBlank(quantity) &&
+      getDimension(unit) === getDimension(productInput.productUnit)
     updateFields({ ...productInput, unit: isUnitKept ? unit : productInput.productUnit })
   }
 
