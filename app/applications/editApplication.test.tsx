@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { GERMAN_LOCALE, US_LOCALE } from '@/dev/locales'
+import { getOwnedRecords } from '@/domain/queries'
 import { openHistoryEntry, readStoredApplications, selectProduct } from '@/test/applicationForm'
+import { readStoredDatabase } from '@/test/createTestServices'
 import { createApplication, createProduct, createProperty, createRestock } from '@/test/factories'
-import { fillField, pressButton, renderApp } from '@/test/renderApp'
+import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp'
 
 const APPLICATION = createApplication({ amount: 10.4, areaSqFt: 3700, cost: 5.2 })
 
@@ -82,4 +84,52 @@ it('restores a deleted application on undo', async () => {
   expect(await readStoredApplications(services)).toEqual([
     { ...APPLICATION, updatedAt: expect.any(String) },
   ])
+})
+
+it('says that the stored analysis applies after the product’s analysis changed', async () => {
+  await openEditForm([createProperty(), createProduct({ nPct: 30 }), APPLICATION])
+
+  expect(screen.getByText(/^This entry keeps the 24-0-6 it was logged with/)).toBeVisible()
+})
+
+it('says that the product was deleted', async () => {
+  await openEditForm([createProperty(), createProduct({ deleted: true }), APPLICATION])
+
+  expect(screen.getByText(/^No longer in your inventory/)).toBeVisible()
+})
+
+describe('an application on a property that is not selected', () => {
+  const application = createApplication({ propertyId: 'property-2' })
+
+  async function openFromProduct() {
+    const { services } = await renderApp({
+      records: [
+        createProperty(),
+        createProperty({ id: 'property-2', name: 'Side' }),
+        createProduct(),
+        createApplication({ amount: 25 }),
+        application,
+      ],
+    })
+    await openTab('Inventory')
+    await pressButton(/^Turf food/)
+    await pressButton(/^Side, /)
+    return services
+  }
+
+  it('previews the season of its own property', async () => {
+    await openFromProduct()
+
+    expect(screen.getByText('Season 0.00 to 0.48')).toBeVisible()
+  })
+
+  it('stays on its own property after an edit', async () => {
+    const { storage } = await openFromProduct()
+    await fillField('Amount used', '12')
+
+    await pressButton('Save application')
+
+    const database = await readStoredDatabase(storage)
+    expect(getOwnedRecords(database, 'application', 'property-2')).toMatchObject([{ amount: 12 }])
+  })
 })

@@ -6,6 +6,7 @@ import type { Application } from '@/domain/records'
 
 import { AdHocFields } from './AdHocFields'
 import { DensityPrompt } from './DensityPrompt'
+import { StoredProductNote } from './StoredProductNote'
 import { useApplicationFields } from './useApplicationFields'
 import { useProductSelection } from './useProductSelection'
 
@@ -33,6 +34,9 @@ export function ProductFields({ original }: { original?: Application }): ReactNo
           onSelect: selection.selectAdHocProduct,
         }}
       />
+      {!isAdHoc && original?.productId === field.value && (
+        <StoredProductNote application={original} />
+      )}
       {isAdHoc ? <AdHocFields selection={selection} /> : <DensityPrompt />}
     </>
   )

@@ -1,4 +1,4 @@
-import { fillField, openTab, pickDate, pressButton, selectOption } from '../appDriver'
+import { fillField, findControl, openTab, pickDate, pressButton, selectOption } from '../appDriver'
 
 const ENTHUSIAST = { scenario: 'enthusiast' }
 const EXTREMES = { scenario: 'extremes', today: '2027-08-20' }
@@ -113,6 +113,36 @@ export const STATES = [
     async open(page) {
       await openTab(page, 'History')
       await pressButton(page, /^Tenacity/)
+    },
+  },
+  {
+    name: 'applications-area-note',
+    parameters: ENTHUSIAST,
+    async open(page) {
+      await enterFeeding(page)
+      await fillField(page, 'Area treated', '50,000')
+    },
+  },
+  {
+    name: 'applications-back-dated',
+    parameters: { ...EXTREMES, locale: 'de' },
+    async open(page) {
+      await openFormWithProduct(page, /^Professional Greens/)
+      await pickDate(page, '2025-10-28')
+      await fillField(page, 'Amount used', '2500,5')
+    },
+  },
+  {
+    name: 'applications-edit-deleted-product',
+    parameters: ENTHUSIAST,
+    async open(page) {
+      await openTab(page, 'Inventory')
+      await pressButton(page, /^Turf food/)
+      await pressButton(page, 'Edit product')
+      await pressButton(page, 'Delete product')
+      await findControl(page, 'button', 'Delete product').last().click()
+      await openTab(page, 'History')
+      await pressButton(page, /^Turf food/)
     },
   },
 ]
