@@ -74,9 +74,8 @@ describe('previewStock', () => {
   it('deducts only the difference of an edit', () => {
     const original = createApplication({ amount: 10 })
     const database = createDatabase([PRODUCT, createRestock({ quantity: 50 }), original])
+    const usage = { ...original, amount: 15 }
 
-    expect(previewStock(database, PRODUCT, { usage: { ...original, amount: 15 }, original })).toBe(
-      35,
-    )
+    expect(previewStock(database, PRODUCT, { usage, applicationId: original.id })).toBe(35)
   })
 })

@@ -105,13 +105,14 @@ export function previewCap({ capUsage }: SeasonBaseline, usage: Usage | null): C
   return { ...capUsage, usedAmount, status, earlierAmount, addedAmount }
 }
 
-/** Returns the stock after the save, in the product's unit. An edit counts by its difference. */
+/** Returns the stock after the save, in the product's unit. A stored version counts as returned. */
 export function previewStock(
   database: Database,
   product: Product,
-  { usage, original }: { usage: Usage; original?: Application },
+  { usage, applicationId }: { usage: Usage; applicationId: string },
 ): number {
-  const returnedAmount = original?.productId === product.id ? toProductUnit(product, original) : 0
+  const stored = findRecord(database, 'application', applicationId)
+  const returnedAmount = stored?.productId === product.id ? toProductUnit(product, stored) : 0
   const usedAmount = toProductUnit(product, usage)
   const onHand =
     getProductStock(database, product).onHand + (returnedAmount ?? 0) - (usedAmount ?? 0)

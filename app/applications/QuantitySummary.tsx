@@ -15,7 +15,7 @@ import type { FormPartProps } from './useApplicationForm'
 import { useUsage } from './useLiveValues'
 
 /** The figures that follow from the quantity: amount, product rate, cost and remaining stock. */
-export function QuantitySummary({ form, target: { original } }: FormPartProps): ReactNode {
+export function QuantitySummary({ form, target: { id, original } }: FormPartProps): ReactNode {
   const database = useDatabase()
   const formatter = useFormatter()
   const quantityMode = useWatch({ control: form.control, name: 'quantityMode' })
@@ -30,7 +30,7 @@ export function QuantitySummary({ form, target: { original } }: FormPartProps): 
 
   const product = findRecord(database, 'product', usage.productId)
   const cost = calculateApplicationCost(database, usage, original)
-  const onHand = product ? previewStock(database, product, { usage, original }) : 0
+  const onHand = product ? previewStock(database, product, { usage, applicationId: id }) : 0
   const stockText = product && formatter.formatAmount(Math.abs(onHand), product.unit)
   return (
     <Row justify="space-between" isWrapping>
