@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
+import { SummaryBar } from '@/components/ui/SummaryBar'
 import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { calculateTotalForArea } from '@/domain/calculator'
@@ -27,7 +28,7 @@ function usePreview({ form, target }: PlanFormPartProps): Preview | null {
 }
 
 function describePreview(preview: Preview | null, formatter: Formatter): string {
-  if (!preview) return 'Enter a product and a rate to see.'
+  if (!preview) return 'Choose a product and a rate to see how much.'
   const { amount, unit, areaSqFt, addedLbPer1k, quantity } = preview
   if (amount === null) return 'Add the density to see how much.'
 
@@ -69,15 +70,24 @@ export function PlanPreview(props: PlanFormPartProps): ReactNode {
   )
 }
 
+function CompactPreview(props: PlanFormPartProps): ReactNode {
+  const formatter = useFormatter()
+  const preview = usePreview(props)
+  if (!preview?.amount) return null
+  return (
+    <SummaryBar>
+      <Text variant="caption" color="onBrandSecondary">
+        You’ll need
+      </Text>
+      <Text variant="control" color="onBrand" isTabular>
+        {formatter.formatAmount(preview.amount, preview.unit)}
+      </Text>
+    </SummaryBar>
+  )
+}
+
 /** Repeats the amount above the keyboard, which covers the card. */
 export function PinnedAmount(props: PlanFormPartProps): ReactNode {
-  const formatter = useFormatter()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
-  const preview = usePreview(props)
-  if (!isKeyboardVisible || !preview?.amount) return null
-  return (
-    <Text variant="label" align="center" isTabular>
-      {`You’ll need ${formatter.formatAmount(preview.amount, preview.unit)}`}
-    </Text>
-  )
+  return isKeyboardVisible && <CompactPreview {...props} />
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import * as planDraft from '@/domain/planDraft'
 import { listOpenPlans } from '@/domain/plans'
 import { selectAdHocProduct, selectProduct } from '@/test/applicationForm'
 import { readStoredDatabase } from '@/test/createTestServices'
@@ -48,6 +49,17 @@ it('shows the amount needed while the rate is typed', async () => {
 
   expect(screen.getByText('20')).toBeVisible()
   expect(screen.getByText('For 5,000 sq ft · adds 0.96 lb N / 1,000')).toBeVisible()
+})
+
+it('does not check stock and caps again on a keystroke in the note', async () => {
+  await renderForm()
+  await fillPlan()
+  const warningsSpy = jest.spyOn(planDraft, 'previewPlanWarnings')
+
+  await fillField('Note', 'Edges')
+
+  expect(warningsSpy).not.toHaveBeenCalled()
+  warningsSpy.mockRestore()
 })
 
 it('names each missing field', async () => {

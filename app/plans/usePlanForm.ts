@@ -30,9 +30,8 @@ export function usePlanForm(defaultValues: PlanFormInput): PlanForm {
   return form
 }
 
-/** Re-renders the caller on every keystroke. */
-export function usePlanQuantity(form: PlanForm): PlanQuantity | null {
+/** Re-renders the caller only when the result changes. */
+export function usePlanQuantity({ control }: PlanForm): PlanQuantity | null {
   const formatter = useFormatter()
-  useWatch({ control: form.control })
-  return readPlanQuantity(form.getValues(), formatter)
+  return useWatch({ control, compute: (input) => readPlanQuantity(input, formatter) })
 }
