@@ -9,7 +9,7 @@ import { CategoryTile } from '@/components/ui/IconTile'
 import { Column } from '@/components/ui/Layout'
 import { ListRow } from '@/components/ui/ListRow'
 import { SPACING } from '@/constants/theme'
-import { formatDate, formatRelativeDate } from '@/domain/dateFormat'
+import { formatDate } from '@/domain/dateFormat'
 import { joinDetails } from '@/domain/labels'
 import { formatPlanQuantity } from '@/domain/planFormat'
 import { useToday } from '@/hooks/useAppStore'
@@ -35,13 +35,13 @@ export function PlanCard({
   const formatter = useFormatter()
   const isCompact = useIsCompact()
   const today = useToday()
-  const { name, isOverdue, estimate } = usePlanDetails(plan)
+  const { name, isOverdue, timingText, estimate } = usePlanDetails(plan)
   const { markDone, editPlan, skipPlan } = usePlanActions(plan)
   const { addToCalendar } = useCalendarActions()
   const hasEvent = useHasCalendarEvent(plan.id)
 
   const details = [
-    isDateShown && joinDetails(formatDate(plan.date, today), formatRelativeDate(plan.date, today)),
+    isDateShown && joinDetails(formatDate(plan.date, today), timingText),
     formatPlanQuantity(plan, estimate, formatter),
     hasEvent && 'In your calendar',
   ].filter(Boolean)

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import type { BadgeProps } from '@/components/ui/Badge'
 import { CategoryTile } from '@/components/ui/IconTile'
 import { ListRow } from '@/components/ui/ListRow'
-import { formatDate, formatRelativeDate } from '@/domain/dateFormat'
+import { formatDate } from '@/domain/dateFormat'
 import { joinDetails } from '@/domain/labels'
 import { formatPlanRate } from '@/domain/planFormat'
 import type { PlanWarning } from '@/domain/planWarnings'
@@ -31,14 +31,11 @@ const BADGES: Record<string, BadgeProps> = {
 export function PlanRow({ plan, warnings, onOpen }: PlanItemProps): ReactNode {
   const formatter = useFormatter()
   const today = useToday()
-  const { name, status, isOverdue } = usePlanDetails(plan)
+  const { name, status, isOverdue, timingText } = usePlanDetails(plan)
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(
-        formatDate(plan.date, today),
-        status === 'planned' && formatRelativeDate(plan.date, today),
-      )}
+      subtitle={joinDetails(formatDate(plan.date, today), timingText)}
       badge={BADGES[isOverdue ? 'overdue' : (warnings?.[0]?.kind ?? status)]}
       leading={<CategoryTile category={plan.type} />}
       {...formatPlanRate(plan, formatter)}

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { Grid } from '@/components/ui/Grid'
 import { CategoryTile } from '@/components/ui/IconTile'
 import { Sheet } from '@/components/ui/Sheet'
-import { formatRelativeDate, formatWeekdayDate } from '@/domain/dateFormat'
+import { formatWeekdayDate } from '@/domain/dateFormat'
 import { joinDetails } from '@/domain/labels'
 import { findRecord } from '@/domain/queries'
 import type { PlannedApplication } from '@/domain/records'
@@ -30,7 +30,7 @@ function LivePlanSheet({
   onClose(): void
 }): ReactNode {
   const today = useToday()
-  const { name, status } = usePlanDetails(plan)
+  const { name, status, timingText } = usePlanDetails(plan)
   const warnings = usePlanWarnings().get(plan.id)
   const actions = usePlanActions(plan)
   const { addToCalendar, removeFromCalendar } = useCalendarActions()
@@ -64,10 +64,7 @@ function LivePlanSheet({
   return (
     <Sheet
       title={name}
-      subtitle={joinDetails(
-        formatWeekdayDate(plan.date, today),
-        isPlanned ? formatRelativeDate(plan.date, today) : status,
-      )}
+      subtitle={joinDetails(formatWeekdayDate(plan.date, today), timingText ?? status)}
       leading={<CategoryTile category={plan.type} size={44} />}
       onClose={onClose}
     >

@@ -19,16 +19,17 @@ export function ProjectionRow(): ReactNode {
     useSeasonSummary(useCurrentSeason())
   if (plannedContributions.length === 0) return null
 
-  const isOverGoal = getGoalProgress(projectedLbPer1k, goalLbPer1k).status === 'over'
+  const progress = getGoalProgress(projectedLbPer1k, goalLbPer1k)
   return (
     <AlertRow
-      tone={isOverGoal ? 'warning' : 'fertilizer'}
+      tone={progress.status === 'over' ? 'warning' : 'fertilizer'}
       icon={isCompact ? undefined : TrendingUp}
       title={`Plans reach ${formatNitrogen(projectedLbPer1k)} ${measures.nitrogenRate.shortLabel}`}
       message={joinDetails(
         `${formatCount(plannedContributions.length, 'feeding')} this season`,
-        goalLbPer1k !== null &&
-          `${isOverGoal ? 'over your goal of' : 'goal'} ${formatNitrogen(goalLbPer1k)}`,
+        progress.status === 'over'
+          ? `${formatNitrogen(progress.excessLbPer1k)} over goal`
+          : goalLbPer1k !== null && `goal ${formatNitrogen(goalLbPer1k)}`,
       )}
       onPress={() => navigation.navigate('Nitrogen')}
     />

@@ -84,6 +84,18 @@ describe('list', () => {
     ).toBeVisible()
   })
 
+  it('shows by how much the plans pass the goal', async () => {
+    await renderPlanTab([createSeasonGoal({ nGoalLbPer1k: 0.5 }), createPlan({ targetRate: 0.75 })])
+
+    expect(screen.getByText('1 feeding this season · 0.25 over goal')).toBeVisible()
+  })
+
+  it('shows the date on which a done plan was applied', async () => {
+    await renderPlanTab([createPlan({ id: 'plan-1' }), createApplication({ id: 'plan-1:done' })])
+
+    expect(screen.getByText('Oct 2 · applied Sep 11')).toBeVisible()
+  })
+
   it('keeps the name of a deleted product', async () => {
     const adHocProduct = copyAsAdHocProduct(createProduct({ name: 'Old blend' }))
     await renderPlanTab([createPlan({ productId: 'deleted-product', adHocProduct })])

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 
+import { formatDate, formatRelativeDate } from '@/domain/dateFormat'
 import { getPlanName } from '@/domain/planFormat'
 import {
   estimatePlan,
@@ -9,6 +10,8 @@ import {
   type PlanStatus,
 } from '@/domain/plans'
 import { calculatePlanWarnings, type PlanWarning } from '@/domain/planWarnings'
+import { findRecord } from '@/domain/queries'
+import { getDoneApplicationId } from '@/domain/recordIds'
 import type { PlannedApplication } from '@/domain/records'
 import { useDatabase, useToday } from '@/hooks/useAppStore'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -17,6 +20,8 @@ interface PlanDetails {
   name: string
   status: PlanStatus
   isOverdue: boolean
+  /** "in 7 days" for an open plan, "applied Sep 11" for a done one, null for a skipped one. */
+  timingText: string | null
   estimate: PlanEstimate
 }
 
@@ -25,10 +30,13 @@ export function usePlanDetails(plan: PlannedApplication): PlanDetails {
   const today = useToday()
   const estimate = estimatePlan(database, plan, useSelectedProperty())
   const status = getPlanStatus(database, plan)
+  const application = findRecord(database, 'application', getDoneApplicationId(plan.id))
+  const appliedText = application ? `applied ${formatDate(application.date, today)}` : null
   return {
     name: getPlanName(plan, estimate),
     status,
     isOverdue: status === 'planned' && plan.date < today,
+    timingText: status === 'planned' ? formatRelativeDate(plan.date, today) : appliedText,
     estimate,
   }
 }
