@@ -14,7 +14,7 @@ const DRAWING_HEIGHT = 136
 const MAX_CUT_HEIGHT = 100
 const CUT_LINE_WIDTH = 2
 
-const CLIPPINGS_OPACITY = 0.16
+const CLIPPINGS_OPACITY = 0.24
 const ANIMATION_CONFIG = { duration: 220 }
 
 const GRASS_LAYERS = [
