@@ -8,7 +8,7 @@ import {
   isApplication,
   type HistoryEntry,
 } from '@/domain/history'
-import { CLIPPINGS_LABELS, joinDetails } from '@/domain/labels'
+import { CLIPPINGS_LABELS, formatAnalysis, joinDetails } from '@/domain/labels'
 import { calculateAreaShare } from '@/domain/nitrogen'
 import { getApplicationName, type Application, type MowEntry } from '@/domain/records'
 
@@ -23,9 +23,13 @@ function renderNitrogen({ nLbPer1k }: Application, formatter: Formatter): Html {
 
 /** A part-lawn application adds less than its own rate to the season, so it states both. */
 function formatApplicationDetails(application: Application, formatter: Formatter): string {
-  const { areaSqFt, carrierGalPer1k, nLbPer1k } = application
+  const { areaSqFt, carrierGalPer1k, nLbPer1k, nPct, pPct, kPct } = application
+  const analysisText = formatAnalysis(application)
+  const isAnalysisListed =
+    nPct + pPct + kPct > 0 && !getApplicationName(application).includes(analysisText)
   const addedLbPer1k = (nLbPer1k ?? 0) * calculateAreaShare(application)
   return joinDetails(
+    isAnalysisListed && analysisText,
     formatter.formatMeasure(areaSqFt, 'area'),
     carrierGalPer1k !== null && `water ${formatter.formatMeasure(carrierGalPer1k, 'carrier')}`,
     addedLbPer1k < (nLbPer1k ?? 0) &&

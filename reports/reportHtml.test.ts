@@ -79,6 +79,27 @@ it('gives each season its own total and goal', () => {
   )
 })
 
+it('opens a report of three seasons with the total of each', () => {
+  const text = renderText({
+    entries: [
+      createMow({ date: '2025-06-01' }),
+      createApplication({ date: '2026-06-01', amount: 25 }),
+      ...MONTHLY_APPLICATIONS,
+    ],
+    records: [createSeasonGoal()],
+  })
+
+  expect(text).toContain(
+    'Result 2025 0.00 – No goal set 2026 1.20 – No goal set 2027 1.44 4.00 2.56 under the goal',
+  )
+})
+
+it('gives the N-P-K of a product whose name lacks it', () => {
+  const text = renderText({ entries: [createApplication({ productName: 'Turf food' })] })
+
+  expect(text).toContain('Fertilizer · 24-0-6 · 5,000 sq ft')
+})
+
 describe('for part of a season', () => {
   const options = { entries: MONTHLY_APPLICATIONS, filter: { range: JUNE } }
 

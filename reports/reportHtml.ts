@@ -12,7 +12,11 @@ import { renderEntrySections } from './entrySections'
 import type { HistoryReport } from './historyReport'
 import { createStyleElement, html, type Html } from './html'
 import { REPORT_STYLES } from './reportStyles'
+import { renderSeasonOverview } from './seasonOverview'
 import { renderSeasonSection } from './seasonSection'
+
+/** Fewer seasons are compared on their own cards. */
+const MIN_OVERVIEW_SEASON_COUNT = 3
 
 function renderHeader(report: HistoryReport, formatter: Formatter): Html {
   const { property, period, filterLabels, today } = report
@@ -79,6 +83,7 @@ export function renderReportHtml(report: HistoryReport, formatter: Formatter): s
       </head>
       <body>
         ${renderHeader(report, formatter)} ${renderTiles(report, cost, formatter)}
+        ${seasons.length >= MIN_OVERVIEW_SEASON_COUNT && renderSeasonOverview(seasons, formatter)}
         ${seasons.map((season) => renderSeasonSection(season, today, formatter))}
         ${cost.applicationCount > 0 && renderCostSection(cost, formatter)}
         ${renderEntrySections(entries, formatter)}

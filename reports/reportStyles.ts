@@ -66,6 +66,7 @@ tbody:first-of-type tr:first-child td { border-top: 0; }
 tfoot td { font-weight: 700; border-top-color: ${COLORS.borderStrong}; }
 .number { text-align: right; }
 .bar-cell { width: 18%; padding-top: 10px; }
+.bar-cell.wide { width: 36%; }
 .entries { table-layout: fixed; }
 .entries .details td { padding-top: 0; border-top: 0; }
 .entries .application td { padding-bottom: 0; }

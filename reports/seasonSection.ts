@@ -28,9 +28,13 @@ function formatProgress(progress: GoalProgress, formatter: Formatter): string {
   return progress.status === 'met' ? 'Goal met' : 'No goal set'
 }
 
+export function renderProgress(progress: GoalProgress, formatter: Formatter): Html {
+  const tone: ToneName = progress.status === 'over' ? 'warning' : 'other'
+  return html`<p class="toned ${tone}">${formatProgress(progress, formatter)}</p>`
+}
+
 function renderNitrogenFigures(summary: SeasonSummary, formatter: Formatter): Html {
   const { totalLbPer1k, goalLbPer1k, progress, uncountedApplications } = summary
-  const tone: ToneName = progress.status === 'over' ? 'warning' : 'other'
   return html`
     <div class="spread">
       <p>
@@ -38,7 +42,7 @@ function renderNitrogenFigures(summary: SeasonSummary, formatter: Formatter): Ht
         ${goalLbPer1k !== null && `of ${formatter.formatNitrogen(goalLbPer1k)}`}
         ${formatter.measures.nitrogenRate.label}
       </p>
-      <p class="toned ${tone}">${formatProgress(progress, formatter)}</p>
+      ${renderProgress(progress, formatter)}
     </div>
     ${
       uncountedApplications.length > 0 &&
