@@ -24,6 +24,11 @@ export interface SkippedSnapshot {
   reason: SkipReason
 }
 
+/** True when a file holds another device's changes that a later pull can still deliver. */
+export function hasUnmergedSnapshot(snapshots: readonly SkippedSnapshot[]): boolean {
+  return snapshots.some(({ reason }) => reason === 'unreadable' || reason === 'newerVersion')
+}
+
 export interface SyncDirectoryInfo {
   isReachable: boolean
   /** True for a directory in the device's own storage, which no other device sees. */

@@ -108,7 +108,7 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
         <AlertRow
           tone="warning"
           title={`Brings back ${formatCount(undeletedCount, 'deleted record')}`}
-          message="If you logged any of them again, they will count twice."
+          message="Anything you’ve since logged again will count twice."
         />
       )}
       {updatedCount > 0 && (
@@ -129,7 +129,7 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
         <AlertRow
           tone="warning"
           title="Sward couldn’t sync first"
-          message="Anything deleted on another device goes again at the next sync. Keep the file, and restore it once more then."
+          message="The next sync may remove what was deleted on another device. Keep the file to restore it again."
         />
       )}
     </>

@@ -17,7 +17,7 @@ async function renderDashboard() {
 async function openSyncSettings() {
   await renderDashboard()
   await pressButton('Settings')
-  await pressButton(/^(Synced|Syncing…|Sync failed),/)
+  await pressButton(/^(Synced|Partly synced|Syncing…|Sync failed),/)
 }
 
 async function openFromBanner() {
@@ -81,6 +81,14 @@ describe('the status', () => {
     await pressButton('Sync now')
 
     expect(screen.getByText('Synced')).toBeVisible()
+  })
+
+  it('is partly synced while a snapshot is not downloaded', async () => {
+    syncStore.skippedSnapshots = [{ fileName: 'sward-1.json', reason: 'unreadable' }]
+
+    await openSyncSettings()
+
+    expect(screen.getByText('Partly synced')).toBeVisible()
   })
 
   it('names a skipped file and its cause', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useRequestConfirmation, useShowToast } from '@/hooks/useOverlay'
 import { useSync } from '@/hooks/useSync'
+import { hasUnmergedSnapshot } from '@/services/syncStore'
 import { eraseAllDevices, eraseDevice } from '@/store/eraseActions'
 
 import type { TaskProgress } from './TaskRow'
@@ -54,10 +55,7 @@ export function useErase(): {
       const message = 'Sward couldn’t sync, so the erase would miss records on your other devices.'
       return offerRetry('allDevices', 'Nothing was erased', message)
     }
-    const hasUnmergedSnapshot = store.services.syncStore
-      .getSkippedSnapshots()
-      .some(({ reason }) => reason === 'unreadable' || reason === 'newerVersion')
-    if (hasUnmergedSnapshot) {
+    if (hasUnmergedSnapshot(store.services.syncStore.getSkippedSnapshots())) {
       const message =
         'Another device’s changes couldn’t be read yet, so the erase would miss them. Sync settings say why.'
       return offerRetry('allDevices', 'Nothing was erased', message)

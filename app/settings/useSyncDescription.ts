@@ -10,7 +10,7 @@ import type { ToneName } from '@/constants/colors'
 import { formatDate } from '@/domain/dateFormat'
 import { toIsoDate, type IsoDate } from '@/domain/dates'
 import { useServices, useToday } from '@/hooks/useAppStore'
-import type { SyncDirectoryInfo } from '@/services/syncStore'
+import { hasUnmergedSnapshot, type SyncDirectoryInfo } from '@/services/syncStore'
 import type { SyncStatus } from '@/store/syncController'
 import type { SyncFailureReason } from '@/sync/syncError'
 
@@ -69,6 +69,14 @@ export function useSyncDescription(
     case 'pending':
       return { icon: CloudUpload, tone: 'mow', title: 'Changes waiting', message: lastSyncText }
     case 'synced':
+      if (hasUnmergedSnapshot(status.skippedSnapshots)) {
+        return {
+          icon: CloudAlert,
+          tone: 'warning',
+          title: 'Partly synced',
+          message: 'Some changes from another device aren’t here yet.',
+        }
+      }
       return directoryInfo?.isLocalOnly
         ? {
             icon: Smartphone,

@@ -2,7 +2,7 @@ import { findControl, pressButton } from '../appDriver'
 import { receiveDeletion, receiveFixture } from '../syncDriver'
 
 const BANNER_TEXT = 'Sync off – data stays on this device'
-const STATUS_ROW_PATTERN = /^(Synced|Syncing…|Sync failed|On this phone only),/
+const STATUS_ROW_PATTERN = /^(Synced|Partly synced|Syncing…|Sync failed|On this phone only),/
 
 const openFromBanner = (page) => pressButton(page, BANNER_TEXT)
 
