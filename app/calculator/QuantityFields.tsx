@@ -36,7 +36,11 @@ interface QuantityFieldsProps {
 function RateFields({ form, product }: QuantityFieldsProps): ReactNode {
   const { control } = form
   const formatter = useFormatter()
-  const [mode, unit, rateArea] = useWatch({ control, name: ['mode', 'unit', 'rateArea'] })
+  const [mode, unit, rate, rateArea] = useWatch({
+    control,
+    name: ['mode', 'unit', 'rate', 'rateArea'],
+  })
+  const isRatePrefilled = typeof rate === 'number'
   const units =
     product && mode === 'liquid'
       ? getConvertibleUnits(product.unit, product.densityLbPerGal)
@@ -53,6 +57,7 @@ function RateFields({ form, product }: QuantityFieldsProps): ReactNode {
         control={control}
         name="rate"
         label="Rate"
+        hint={isRatePrefilled ? 'As you last used it' : undefined}
         measure={getRateMeasure(rateArea, formatter)}
         suffix={
           <UnitButton

@@ -63,6 +63,7 @@ it('starts the product rate from the latest application', async () => {
   await selectOption('Product rate')
 
   expect(screen.getByLabelText('Rate')).toHaveDisplayValue('3')
+  expect(screen.getByText('As you last used it')).toBeVisible()
 })
 
 it('converts the rate of the latest application to a new unit', async () => {
