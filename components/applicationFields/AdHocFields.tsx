@@ -2,10 +2,6 @@ import Package from 'lucide-react-native/icons/package'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { AnalysisFields } from '../form/AnalysisFields'
-import { TextField } from '../form/TextField'
-import { AlertRow } from '../ui/AlertRow'
-import { SegmentedControl } from '../ui/SegmentedControl'
 import { isBlank } from '@/domain/fieldSchemas'
 import { FORM_LABELS } from '@/domain/labels'
 import { findProductByName } from '@/domain/productSuggestion'
@@ -15,6 +11,10 @@ import { useDatabase } from '@/hooks/useAppStore'
 
 import { useApplicationFields } from './useApplicationFields'
 import type { ProductSelection } from './useProductSelection'
+import { AnalysisFields } from '../form/AnalysisFields'
+import { TextField } from '../form/TextField'
+import { AlertRow } from '../ui/AlertRow'
+import { SegmentedControl } from '../ui/SegmentedControl'
 
 const FORM_OPTIONS = PRODUCT_FORMS.map((value) => ({ value, label: FORM_LABELS[value] }))
 

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { AreaField } from '../form/AreaField'
-import { DateField } from '../form/DateField'
 import { SPACING } from '@/constants/theme'
 import { readArea } from '@/domain/fieldSchemas'
 import { useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { useApplicationFields } from './useApplicationFields'
+import { AreaField } from '../form/AreaField'
+import { DateField } from '../form/DateField'
 
 // The widths, in points, below which a field would wrap or clip its text.
 const MIN_DATE_WIDTH = 112

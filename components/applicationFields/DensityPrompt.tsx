@@ -2,12 +2,12 @@ import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { DecimalField } from '../form/DecimalField'
-import { AlertRow } from '../ui/AlertRow'
 import { getDimension } from '@/domain/units'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { useApplicationFields } from './useApplicationFields'
+import { DecimalField } from '../form/DecimalField'
+import { AlertRow } from '../ui/AlertRow'
 
 /** Asks for the density of an inventory liquid with nitrogen. Leaving it blank still saves. */
 export function DensityPrompt(): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 
-import { ProductPicker } from '../form/ProductPicker'
 import type { Application } from '@/domain/records'
 
 import { AdHocFields } from './AdHocFields'
@@ -9,6 +8,7 @@ import { DensityPrompt } from './DensityPrompt'
 import { StoredProductNote } from './StoredProductNote'
 import { useApplicationFields } from './useApplicationFields'
 import { useProductSelection } from './useProductSelection'
+import { ProductPicker } from '../form/ProductPicker'
 
 const AD_HOC_TITLE = 'One-off product'
 

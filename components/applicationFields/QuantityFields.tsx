@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import { DecimalField } from '../form/DecimalField'
-import { toUnitOptions, UnitButton } from '../form/UnitButton'
-import { SegmentedControl } from '../ui/SegmentedControl'
 import { convertQuantity, getQuantityMeasure, listAvailableUnits } from '@/domain/applicationUsage'
 import type { QuantityMode } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { useApplicationFields } from './useApplicationFields'
 import { useQuantityMode } from './useQuantityMode'
+import { DecimalField } from '../form/DecimalField'
+import { toUnitOptions, UnitButton } from '../form/UnitButton'
+import { SegmentedControl } from '../ui/SegmentedControl'
 
 const MODE_LABELS: Record<QuantityMode, string> = {
   amount: 'Amount',
