@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test'
 
-import { fillField, openApp, pressButton } from './appDriver'
+import { fillField, findControl, openApp, pressButton } from './appDriver'
 
 test.use({ hasTouch: true })
 
@@ -67,4 +67,15 @@ test('one density counts every uncounted application of a product', async ({ pag
   await pressButton(page, 'Save and count')
 
   await expect(chart).toHaveAccessibleName(/from 62 feedings/)
+})
+
+test('a typed density survives a press outside its sheet', async ({ page }) => {
+  await openNitrogen(page, { scenario: 'extremes', today: '2028-08-10' })
+  await pressButton(page, 'Add density')
+  await fillField(page, 'Density of Liquid 18-0-1', '10.4')
+
+  await page.mouse.click(195, 200)
+  await pressButton(page, 'Keep editing')
+
+  await expect(findControl(page, 'textbox', 'Density of Liquid 18-0-1')).toHaveValue('10.4')
 })

@@ -31,10 +31,7 @@ export function ProposalWarnings({ proposal, existingDates }: ProposalWarningsPr
         />
       )}
       {isDensityMissing(product) && (
-        <MissingDensityRow
-          productId={product.id}
-          message="The amounts need it. You can save without it."
-        />
+        <MissingDensityRow productId={product.id} message="Or save without the amounts" />
       )}
     </>
   )

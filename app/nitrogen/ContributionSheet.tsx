@@ -72,7 +72,7 @@ export function ContributionSheet({ contribution, onClose }: ContributionSheetPr
               {label}
             </Text>
             <Text>
-              {expression} = <Text variant="rowTitle">{result}</Text>
+              {expression} =&nbsp;<Text variant="rowTitle">{result}</Text>
             </Text>
           </Column>
         ))}

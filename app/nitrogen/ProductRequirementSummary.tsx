@@ -30,12 +30,7 @@ export function ProductRequirementSummary({
   })
 
   if (!requirement) {
-    return (
-      <MissingDensityRow
-        productId={product.id}
-        message="It tells how much of this reaches your goal"
-      />
-    )
+    return <MissingDensityRow productId={product.id} message="To see how much reaches your goal" />
   }
 
   const { requiredAmount, shortfallAmount } = requirement

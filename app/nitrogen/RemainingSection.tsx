@@ -30,7 +30,7 @@ function listCaveats(
   const uncountedCount = summary.uncountedApplications.length
   return [
     plannedLbPer1k > 0 &&
-      `Your plans already cover ${formatNitrogen(plannedLbPer1k)} of the ${formatNitrogen(remainingLbPer1k)} left.`,
+      `Plans cover ${formatNitrogen(plannedLbPer1k)} of the ${formatNitrogen(remainingLbPer1k)} left.`,
     uncountedCount > 0 && `${describeUncounted(uncountedCount)}, so you may need less.`,
   ].filter((caveat) => caveat !== false)
 }

@@ -48,7 +48,7 @@ export function BarRow(props: BarRowProps): ReactNode {
         <Text variant="caption" color="textSecondary" style={styles.shrink}>
           {caption}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="right" style={styles.valueCaption}>
           {valueCaption}
         </Text>
       </Row>
@@ -58,6 +58,7 @@ export function BarRow(props: BarRowProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   shrink: { flexShrink: 1 },
+  valueCaption: { flexShrink: 0, maxWidth: '50%' },
   bar: { paddingVertical: 3 },
   marker: {
     position: 'absolute',
