@@ -75,6 +75,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
