@@ -28,7 +28,7 @@ function usePreview({ form, target }: PlanFormPartProps): Preview | null {
 }
 
 function describePreview(preview: Preview | null, formatter: Formatter): string {
-  if (!preview) return 'Choose a product and a rate to see how much.'
+  if (!preview) return 'Choose a product and enter a rate.'
   const { amount, unit, areaSqFt, addedLbPer1k, quantity } = preview
   if (amount === null) return 'Add the density to see how much.'
 
