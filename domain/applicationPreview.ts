@@ -57,8 +57,7 @@ export function getSeasonBaseline(
 }
 
 export interface NitrogenPreview {
-  areaShare: number
-  /** The rate weighted by `areaShare`. */
+  /** The rate weighted by the treated share of the property. */
   addedLbPer1k: number
   /** The season total after the save. */
   totalLbPer1k: number
@@ -81,7 +80,6 @@ export function previewNitrogen(
   const filledLbPer1k = calculateSeasonNitrogen(filledApplications, season).totalLbPer1k
   const totalLbPer1k = baseline.totalLbPer1k + filledLbPer1k + addedLbPer1k
   return {
-    areaShare,
     addedLbPer1k,
     totalLbPer1k,
     progress: getGoalProgress(totalLbPer1k, goalLbPer1k),
