@@ -40,7 +40,12 @@ export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode 
       <SheetRows>
         <OptionRow
           title="This device only"
-          subtitle="Turns sync off here. Your other devices and the cloud keep their records."
+          badge={hasUnsyncedRecords ? { label: 'Not synced', tone: 'warning' } : undefined}
+          subtitle={
+            hasUnsyncedRecords
+              ? 'This may be your only copy. Export a backup to keep it.'
+              : 'Turns sync off here. Your other devices and the cloud keep their records.'
+          }
           leading={<IconTile icon={Smartphone} tone={scope === 'device' ? 'danger' : 'other'} />}
           isSelected={scope === 'device'}
           onPress={() => setScope('device')}
@@ -55,14 +60,6 @@ export function EraseSheet({ onContinue, onClose }: EraseSheetProps): ReactNode 
           onPress={() => setScope('allDevices')}
         />
       </SheetRows>
-      {scope === 'device' && hasUnsyncedRecords && (
-        <AlertRow
-          tone="warning"
-          icon={CloudOff}
-          title="This may be your only copy"
-          message="Not everything here has synced. Export a backup to keep it."
-        />
-      )}
       {isBlocked && (
         <AlertRow
           tone="warning"

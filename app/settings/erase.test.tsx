@@ -42,13 +42,13 @@ it.each([
 ])('warns before a device erase while sync is %s', async (_description, fault) => {
   await openEraseSheet({ syncStore: Object.assign(new FakeSyncStore(), fault) })
 
-  expect(screen.getByText('This may be your only copy')).toBeVisible()
+  expect(screen.getByText(/^This may be your only copy/)).toBeVisible()
 })
 
 it('shows no warning before a device erase when everything is synced', async () => {
   await openEraseSheet()
 
-  expect(screen.queryByText('This may be your only copy')).toBeNull()
+  expect(screen.queryByText(/^This may be your only copy/)).toBeNull()
 })
 
 it('keeps the records when the confirmation is declined', async () => {
