@@ -43,7 +43,7 @@ export function ProductTypeFields({ form, isDimensionFixed }: ProductTypeFieldsP
           control={control}
           name="name"
           label="Product name"
-          placeholder="As on the bag or jug"
+          placeholder="As on the label"
           autoCapitalize="words"
           autoCorrect={false}
         />
