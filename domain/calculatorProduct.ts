@@ -1,7 +1,7 @@
 import { calculateRatePer1k } from './calculator'
 import type { CalculatorInput } from './calculatorInput'
 import type { Database } from './database'
-import { isBlank, type DecimalInput } from './fieldSchemas'
+import { isTypedText, type DecimalInput } from './fieldSchemas'
 import type { UnitSystem } from './measures'
 import { getDefaultUnit } from './products'
 import { getProductApplications } from './queries'
@@ -46,7 +46,7 @@ export function getProductQuantityInput(
   unitSystem: UnitSystem,
 ): Pick<CalculatorInput, 'quantityMode' | 'rate' | 'unit'> {
   const quantityMode = product.nPct === 0 ? 'productRate' : input.quantityMode
-  const isRateTyped = typeof input.rate === 'string' && !isBlank(input.rate)
+  const isRateTyped = isTypedText(input.rate)
   const isOtherProduct = input.productId !== null && input.productId !== product.id
   if (isRateTyped && !isOtherProduct && getDimension(input.unit) === getDimension(product.unit))
     return { quantityMode, rate: input.rate, unit: input.unit }

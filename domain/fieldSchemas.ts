@@ -78,6 +78,11 @@ export function isBlank(input: DecimalInput): boolean {
   return typeof input === 'string' && input.trim() === ''
 }
 
+/** False for a stored value and for blank text. */
+export function isTypedText(input: DecimalInput): boolean {
+  return typeof input === 'string' && !isBlank(input)
+}
+
 export const decimalInputSchema = z.union([z.string(), z.number()])
 
 export function createDecimalSchema(

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text'
 import { getDensityRules } from '@/domain/analysisInput'
 import {
   createOptionalDecimalSchema,
+  isTypedText,
   toDecimalInput,
   type DecimalInput,
   type FieldSchema,
@@ -79,8 +80,11 @@ export function DensitySheet({ summary, onClose }: DensitySheetProps): ReactNode
   }
   const { status, submitForm } = useFormSave({ form, onSave: saveDensities, onSaved: onClose })
 
-  // A swipe has already closed the sheet, so it is unmounted here and opens again on "Keep editing".
-  async function confirmDiscard(): Promise<void> {
+  async function dismissSheet(): Promise<void> {
+    // Reads the current values, because the sheet can call this function from an earlier render.
+    if (!form.getValues('densities').some(isTypedText)) return onClose()
+
+    // A swipe has already closed the sheet, so it is unmounted and opens again on "Keep editing".
     setIsConfirmingDiscard(true)
     const result = await requestConfirmation({
       title: 'Discard the density?',
@@ -95,7 +99,7 @@ export function DensitySheet({ summary, onClose }: DensitySheetProps): ReactNode
 
   if (isConfirmingDiscard) return null
   return (
-    <Sheet title="Add the density" onClose={form.formState.isDirty ? confirmDiscard : onClose}>
+    <Sheet title="Add the density" onClose={dismissSheet}>
       <Text color="textSecondary">
         A liquid’s nitrogen is counted by weight. The density is on its label or safety data sheet.
       </Text>
