@@ -62,17 +62,20 @@ export function saveProperty(
 /** Keeps what an application used out of stock after the application is deleted with its property. */
 function createUsageAdjustments(database: Database, propertyId: string): Draft<StockAdjustment>[] {
   return getOwnedRecords(database, 'application', propertyId).flatMap((application) => {
-    const product = findRecord(database, 'product', application.productId)
-    if (!product) return []
+    const { productId, amount, unit } = application
+    if (productId === null) return []
+    // A deleted product gets its adjustments too, because a restore can bring it back.
+    const product = findRecord(database, 'product', productId)
+    const productAmount = product ? toProductUnit(product, application) : amount
     return {
       recordType: 'stockAdjustment',
       id: getUsageAdjustmentId(application.id),
       createdAt: application.createdAt,
-      productId: product.id,
+      productId,
       applicationId: application.id,
       date: application.date,
-      quantity: -(toProductUnit(product, application) ?? 0),
-      unit: product.unit,
+      quantity: -(productAmount ?? 0),
+      unit: product?.unit ?? unit,
     }
   })
 }

@@ -1,7 +1,13 @@
 import { getProductStock } from '@/domain/inventory'
 import { findRecord, getOwnedRecords } from '@/domain/queries'
 import { createTestStore } from '@/test/createTestServices'
-import { createProduct, createProperty, createRestock, PRODUCT_ID } from '@/test/factories'
+import {
+  createApplication,
+  createProduct,
+  createProperty,
+  createRestock,
+  PRODUCT_ID,
+} from '@/test/factories'
 import { logApplication } from '@/test/logApplication'
 
 import { deleteRecord, undeleteRecord } from './deleteActions'
@@ -103,4 +109,16 @@ describe('deleting a property', () => {
 
     expect(getStock(store).onHand).toBe(75)
   })
+})
+
+it('keeps the use of a deleted property out of stock when its deleted product returns', async () => {
+  const store = await createTestStore({
+    records: [PROPERTY, PRODUCT, createRestock(), createApplication({ amount: 10 })],
+  })
+  await deleteRecord(store, PRODUCT)
+  await deleteProperty(store, PROPERTY)
+
+  await undeleteRecord(store, PRODUCT)
+
+  expect(getStock(store).onHand).toBe(40)
 })
