@@ -18,10 +18,10 @@ export function hasEqualContent(left: unknown, right: unknown): boolean {
   if (left === right) return true
   if (!isObject(left) || !isObject(right)) return false
   const keys = Object.keys(left)
-  return (
-    keys.length === Object.keys(right).length &&
-    keys.every((key) => hasEqualContent(left[key], right[key]))
-  )
+  for (const key of keys) {
+    if (left[key] !== right[key] && !hasEqualContent(left[key], right[key])) return false
+  }
+  return keys.length === Object.keys(right).length
 }
 
 /** JSON with sorted keys, so that every device derives the same text from the same content. */
