@@ -20,8 +20,8 @@ export function createDatabase(records: readonly StoredRecord[] = []): Database 
   )
 }
 
-const getRecordsById = memoizeByReference(
-  (shard: Shard) => new Map(shard.map((record) => [record.id, record])),
+export const getRecordsById = memoizeByReference(
+  (records: readonly StoredRecord[]) => new Map(records.map((record) => [record.id, record])),
 )
 
 /** Finds a record in any state: live, tombstone or deletion marker. */

@@ -1,4 +1,4 @@
-import { findStoredRecord, type Database } from './database'
+import { findStoredRecord, getRecordsById, type Database } from './database'
 import { memoizeByReference } from './memoize'
 import { ROOT_OWNER_ID } from './recordIndex'
 import {
@@ -57,7 +57,10 @@ export function findRecord<Type extends RecordType>(
   recordType: Type,
   id: string | null | undefined,
 ): RecordOfType<Type> | undefined {
-  const record = id ? findStoredRecord(database, id) : undefined
+  if (!id) return undefined
+  // Properties and products are found in their own short lists, whatever the size of the shards.
+  const rootRecords = database.index[recordType].get(ROOT_OWNER_ID)
+  const record = rootRecords ? getRecordsById(rootRecords).get(id) : findStoredRecord(database, id)
   if (!isLiveRecord(record) || record.recordType !== recordType) return undefined
   return record as RecordOfType<Type>
 }
