@@ -9,7 +9,7 @@ import {
   type HistoryEntry,
 } from './history'
 import { CLIPPINGS_LABELS } from './labels'
-import { getApplicationName, type Application } from './records'
+import { getApplicationName, getProductKey } from './records'
 import { createSearchFilter } from './search'
 import { getSeasonLabel, getSeasonWindow } from './season'
 import { sortByName } from './sorting'
@@ -41,10 +41,6 @@ const searchEntries = createSearchFilter((entry: HistoryEntry) => {
   const clippingsLabel = isApplication(entry) ? '' : CLIPPINGS_LABELS[entry.clippings]
   return `${getEntryName(entry)} ${clippingsLabel} ${entry.note}`
 })
-
-function getProductKey({ productId, adHocName }: Application): string {
-  return productId ?? `adHoc:${adHocName?.toLowerCase()}`
-}
 
 /** Keeps the order of `entries`. Every word of `searchText` must occur, in any order. */
 export function filterEntries(

@@ -60,6 +60,11 @@ export function getApplicationName(
   return application.productName ?? application.adHocName ?? ''
 }
 
+/** Ad hoc products have no id, so their applications are grouped by name, ignoring case. */
+export function getProductKey(application: Application): string {
+  return application.productId ?? `name:${getApplicationName(application).toLowerCase()}`
+}
+
 export function copyAnalysis({
   nPct,
   pPct,

@@ -3,7 +3,7 @@ import type { DateRange, IsoDate } from './dates'
 import { getSeasonGoal } from './goals'
 import { calculateSeasonNitrogen } from './nitrogen'
 import { getOwnedRecords } from './queries'
-import { getApplicationName, type Application } from './records'
+import { getApplicationName, getProductKey } from './records'
 import type { SeasonSummary } from './seasonSummary'
 import { listMonthStartDates } from './seasonTimeline'
 
@@ -20,11 +20,6 @@ export function listNitrogenByMonth({ season, contributions }: SeasonSummary): M
       .filter(({ application }) => application.date.startsWith(startDate.slice(0, 7)))
       .reduce((sum, { addedLbPer1k }) => sum + addedLbPer1k, 0),
   }))
-}
-
-/** Ad hoc products have no id, so their applications are grouped by name, ignoring case. */
-function getProductKey(application: Application): string {
-  return application.productId ?? `name:${getApplicationName(application).toLowerCase()}`
 }
 
 export interface ProductNitrogen {
