@@ -3,10 +3,9 @@ import { useController, useWatch } from 'react-hook-form'
 
 import { CarrierField } from '@/components/applicationFields/CarrierField'
 import { NumberInput } from '@/components/form/DecimalField'
-import { SwitchField } from '@/components/form/SwitchField'
+import { MixedWithWaterField } from '@/components/form/MixedWithWaterField'
 import { NoteField, TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
-import { RowGroup } from '@/components/ui/RowGroup'
 import { calculateApplicationCost } from '@/domain/applicationDraft'
 import { isSprayed } from '@/domain/applicationInput'
 import { useDatabase } from '@/hooks/useAppStore'
@@ -50,14 +49,7 @@ export function DetailFields(props: FormPartProps): ReactNode {
   return (
     <>
       {isAdHoc && productForm === 'granular' && (
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="isMixedWithWater"
-            title="Mixed with water"
-            subtitle="A dry product that you spray"
-          />
-        </RowGroup>
+        <MixedWithWaterField control={control} name="isMixedWithWater" />
       )}
       <Card>
         {isAdHoc && <CostField {...props} />}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 
+import { MixedWithWaterField } from '@/components/form/MixedWithWaterField'
 import { SegmentedField } from '@/components/form/SegmentedField'
-import { SwitchField } from '@/components/form/SwitchField'
 import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
-import { RowGroup } from '@/components/ui/RowGroup'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { FORM_LABELS, KIND_LABELS } from '@/domain/labels'
 import { getDefaultUnit } from '@/domain/products'
@@ -61,14 +60,7 @@ export function ProductTypeFields({ form, isDimensionFixed }: ProductTypeFieldsP
         />
       </Card>
       {field.value === 'granular' && (
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="isMixedWithWater"
-            title="Mixed with water"
-            subtitle="A dry product that you spray"
-          />
-        </RowGroup>
+        <MixedWithWaterField control={control} name="isMixedWithWater" />
       )}
     </>
   )

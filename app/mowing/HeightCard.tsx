@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { AccessibilityInfo } from 'react-native'
 
+import { FieldError } from '@/components/form/FieldError'
 import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/Layout'
@@ -78,17 +79,7 @@ export function HeightCard({
           onPress={() => applyStep(1)}
         />
       </Row>
-      {!!error && (
-        <Text
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="caption"
-          color="danger"
-          align="center"
-        >
-          {error}
-        </Text>
-      )}
+      {!!error && <FieldError align="center">{error}</FieldError>}
       <CutGrassDrawing heightIn={clampHeight(heightIn)} />
       <Text variant="caption" color="textSecondary" align="center">
         {previousMow

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { RADIUS, SPACING } from '@/constants/theme'
 import { createThemedStyles } from '@/hooks/useTheme'
 
+import { FieldError } from './FieldError'
 import { Text } from '../ui/Text'
 
 interface FieldFrameProps {
@@ -23,17 +24,7 @@ export function FieldFrame({ isFocused, error, hint, children }: FieldFrameProps
         <View style={[styles.outline, isFocused && styles.focused, !!error && styles.invalid]} />
         {children}
       </View>
-      {!!error && (
-        <Text
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="caption"
-          color="danger"
-          style={styles.message}
-        >
-          {error}
-        </Text>
-      )}
+      {!!error && <FieldError style={styles.message}>{error}</FieldError>}
       {!error && !!hint && (
         <Text variant="caption" color="textSecondary" style={styles.message}>
           {hint}
