@@ -30,7 +30,7 @@ export interface SyncController {
   /** Never rejects. */
   syncNow(): Promise<SyncOutcome>
   /** Schedules the first run and follows the app store. The returned function undoes both. */
-  start(): () => void
+  startScheduling(): () => void
 }
 
 function isSyncActive({ loadStatus, settings }: AppState): boolean {
@@ -118,7 +118,7 @@ export function createSyncController(store: AppStore): SyncController {
     }
   }
 
-  function start(): () => void {
+  function startScheduling(): () => void {
     const unsubscribe = store.subscribe(handleStoreChange)
     // A timer, so that the first screen is drawn before any sync work starts.
     scheduler.runAfter(0)
@@ -129,5 +129,5 @@ export function createSyncController(store: AppStore): SyncController {
     }
   }
 
-  return { statusStore, syncNow: scheduler.runNow, start }
+  return { statusStore, syncNow: scheduler.runNow, startScheduling }
 }

@@ -34,7 +34,7 @@ export async function launchDevice(
   const { directory, syncStore } = createFileSyncStore(files, { storage, getCurrentTime })
   const store = await createTestStore({ storage, syncStore, getCurrentTime })
   const controller = createSyncController(store)
-  const stop = controller.start()
+  const stop = controller.startScheduling()
   return {
     store,
     storage,

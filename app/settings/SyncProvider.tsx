@@ -14,7 +14,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const [controller] = useState(() => createSyncController(store))
   usePropertySyncNotices(controller)
 
-  useEffect(() => controller.start(), [controller])
+  useEffect(() => controller.startScheduling(), [controller])
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

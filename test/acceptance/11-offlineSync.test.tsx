@@ -24,7 +24,7 @@ async function logMowOffline(account) {
 }
 
 /** The first return to the foreground sends the entry, and the second fetches it. */
-async function reconnect(syncStore) {
+async function restoreConnection(syncStore) {
   syncStore.shouldFail = false
   await emitAppState('active')
   await emitAppState('active')
@@ -37,7 +37,7 @@ it('shows an entry made offline on a second device only after reconnecting', asy
   await emitAppState('active')
   expect(secondDevice.view.getByText('No entries yet this season')).toBeVisible()
 
-  await reconnect(syncStore)
+  await restoreConnection(syncStore)
 
   expect(secondDevice.view.getByText('3.5 in')).toBeVisible()
 })
@@ -45,7 +45,7 @@ it('shows an entry made offline on a second device only after reconnecting', asy
 it('shows nothing on a device with another cloud account', async () => {
   const otherDevice = await renderDevice(new Map())
 
-  await reconnect(await logMowOffline(new Map()))
+  await restoreConnection(await logMowOffline(new Map()))
 
   expect(otherDevice.view.getByText('Add your first lawn')).toBeVisible()
 })
