@@ -1,6 +1,6 @@
 import { useEffect, useId } from 'react'
 
-import { useOverlayStore } from './useOverlay'
+import { useOverlayState, useOverlayStore } from './useOverlay'
 
 /** Registers an open sheet while mounted, and returns its id in `openSheetIds`. */
 export function useSheetStack(): string {
@@ -18,4 +18,9 @@ export function useSheetStack(): string {
       }))
   }, [store, sheetId])
   return sheetId
+}
+
+/** Turns false when the `Sheet` unmounts, while its parts in the portal are still animating out. */
+export function useIsSheetOpen(sheetId: string): boolean {
+  return useOverlayState(({ openSheetIds }) => openSheetIds.includes(sheetId))
 }

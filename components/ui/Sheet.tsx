@@ -1,11 +1,10 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useCallback, useEffect, useRef, type ReactNode } from 'react'
 import { Keyboard, useWindowDimensions, View, type Text } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -15,26 +14,11 @@ import { useServices } from '@/hooks/useAppStore'
 import { useSheetStack } from '@/hooks/useSheetStack'
 import { createThemedStyles } from '@/hooks/useTheme'
 
+import { SheetBackdrop } from './SheetBackdrop'
 import { SheetContent } from './SheetContent'
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader'
 
 const ANIMATION_CONFIG = { duration: 260 }
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const styles = useStyles()
-  return (
-    <View aria-hidden style={[props.style, styles.backdropContainer]}>
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.55}
-        style={[props.style, styles.backdrop]}
-      />
-    </View>
-  )
-}
 
 /** Replaces the default background, which announces itself as a slider. */
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -67,6 +51,18 @@ export function Sheet({
     modalRef.current?.present()
   }, [])
 
+  // A new `backdropComponent` would remount the backdrop and cancel a press in progress.
+  const onCloseRef = useRef(onClose)
+  useEffect(() => {
+    onCloseRef.current = onClose
+  }, [onClose])
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} sheetId={sheetId} onPress={() => onCloseRef.current()} />
+    ),
+    [sheetId],
+  )
+
   function focusTitle(snapIndex: number): void {
     if (snapIndex === 0 && titleRef.current) systemUi.moveScreenReaderFocus(titleRef.current)
   }
@@ -86,7 +82,7 @@ export function Sheet({
       animationConfigs={ANIMATION_CONFIG}
       maxDynamicContentSize={height - safeArea.top - SPACING.xl}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-      backdropComponent={Backdrop}
+      backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onChange={focusTitle}
@@ -108,8 +104,6 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdropContainer: { pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.summaryCard,

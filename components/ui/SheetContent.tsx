@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { SPACING } from '@/constants/theme'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { useOverlayState } from '@/hooks/useOverlay'
+import { useIsSheetOpen } from '@/hooks/useSheetStack'
 
 interface SheetContentProps {
   sheetId: string
@@ -20,7 +21,7 @@ export function SheetContent({ sheetId, onClose, children }: SheetContentProps):
   const { animatedIndex, forceClose } = useBottomSheet()
   const safeArea = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
-  const isOpen = useOverlayState(({ openSheetIds }) => openSheetIds.includes(sheetId))
+  const isOpen = useIsSheetOpen(sheetId)
   const isTopmost = useOverlayState(({ openSheetIds }) => openSheetIds.at(-1) === sheetId)
 
   // `BottomSheetModal` ignores an unmount that precedes its first layout, and then opens anyway.
