@@ -5,6 +5,7 @@ import { getOwnedRecords } from './queries'
 import {
   copyAsAdHocProduct,
   getApplicationName,
+  getProductKey,
   type AdHocProduct,
   type Application,
   type ApplicationType,
@@ -62,9 +63,9 @@ export function listRecentApplications(
   propertyId: string,
   maxCount: number,
 ): Application[] {
-  const latestByProduct = new Map<string | null, Application>()
+  const latestByProduct = new Map<string, Application>()
   for (const application of getOwnedRecords(database, 'application', propertyId)) {
-    const productKey = application.productId ?? application.adHocName
+    const productKey = getProductKey(application)
     const latest = latestByProduct.get(productKey)
     if (!latest || compareByDate(application, latest) > 0)
       latestByProduct.set(productKey, application)
