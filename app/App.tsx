@@ -1,9 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold'
-import { useFonts } from 'expo-font'
 import { useEffect, useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -24,20 +18,10 @@ import { ErrorBoundary } from './recovery/ErrorBoundary'
 import { SyncProvider } from './settings/SyncProvider'
 import { ThemeProvider } from './ThemeProvider'
 
-const FONT_ASSETS = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Poppins_600SemiBold,
-}
-
 export function App({ services }: { services: Services }): ReactNode {
   const [store] = useState(() => createAppStore(services))
   const [overlayStore] = useState(createOverlayStore)
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
-  const isStoreLoading = useStore(store, (state) => state.loadStatus === 'loading')
-  const isLoading = isStoreLoading || !(areFontsLoaded || fontError)
+  const isLoading = useStore(store, (state) => state.loadStatus === 'loading')
   useTodayUpdates(store)
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import {
   type Tone,
   type ToneName,
 } from './colors'
+import { FONTS } from './fonts'
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const
 
@@ -28,14 +29,6 @@ export const MAX_HEADER_FONT_SCALE = 1.4
 
 /** Content is a centred column of this width on tablets. */
 export const MAX_CONTENT_WIDTH = 600
-
-export const FONTS = {
-  heading: 'Poppins_600SemiBold',
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semiBold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const
 
 export const TYPOGRAPHY = {
   title: { fontFamily: FONTS.heading, fontSize: 28, lineHeight: 36, letterSpacing: -0.4 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { FONTS, RADIUS, SPACING } from '@/constants/theme'
+import { FONTS } from '@/constants/fonts'
+import { RADIUS, SPACING } from '@/constants/theme'
 import type { InlineDatePickerProps } from '@/services/datePicker'
 
 export function BrowserDatePicker({

@@ -4,8 +4,10 @@ import { App } from '@/app/App'
 
 import { createDevServices } from './createDevServices'
 import { hideInputOutline } from './hideInputOutline'
+import { loadFonts } from './loadFonts'
 import { suppressClickAfterDrag } from './suppressClickAfterDrag'
 
+void loadFonts()
 hideInputOutline()
 suppressClickAfterDrag()
 

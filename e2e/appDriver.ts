@@ -8,6 +8,7 @@ export async function openApp(page, parameters = {}) {
   await page.routeWebSocket(/\/(hot|message)/, () => undefined)
   await page.goto(`/?${new URLSearchParams({ ...DEFAULT_PARAMETERS, ...parameters })}`)
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 })
+  await page.evaluate(() => document.fonts.ready)
 }
 
 /** A string `name` must match the whole accessibility label. */

@@ -18,7 +18,6 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
 
 // FlashList's own jestSetup imports an export that 2.0.2 lacks. Fixed measurements let rows render.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

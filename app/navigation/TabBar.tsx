@@ -13,7 +13,8 @@ import { Platform, View } from 'react-native'
 
 import { PressableScale } from '@/components/ui/PressableScale'
 import { Text } from '@/components/ui/Text'
-import { FONTS, RADIUS, SPACING } from '@/constants/theme'
+import { FONTS } from '@/constants/fonts'
+import { RADIUS, SPACING } from '@/constants/theme'
 import { useContentInsets } from '@/hooks/useContentInsets'
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 

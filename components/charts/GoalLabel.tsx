@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text as SvgText } from 'react-native-svg'
 
-import { FONTS } from '@/constants/theme'
+import { SVG_FONTS } from '@/constants/fonts'
 import { CHART_FONT_SIZE, type SeasonChart } from '@/domain/seasonChart'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -23,7 +23,7 @@ export function GoalLabel({ chart, text }: { chart: SeasonChart; text: string })
     x: isLeftEndCrossed ? plot.right : plot.left,
     y: goalY - BASELINE_OFFSET,
     textAnchor: isLeftEndCrossed ? 'end' : 'start',
-    fontFamily: FONTS.semiBold,
+    ...SVG_FONTS.semiBold,
     fontSize: CHART_FONT_SIZE,
   } as const
   return (

@@ -12,7 +12,7 @@ import {
   Text as SvgText,
 } from 'react-native-svg'
 
-import { FONTS } from '@/constants/theme'
+import { SVG_FONTS } from '@/constants/fonts'
 import { CHART_FONT_SIZE, type SeasonChart } from '@/domain/seasonChart'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useTheme } from '@/hooks/useTheme'
@@ -25,7 +25,7 @@ function Axes({ chart: { plot, valueTicks, monthTicks } }: { chart: SeasonChart 
   const formatter = useFormatter()
   const labelProps = {
     fill: colors.textSecondary,
-    fontFamily: FONTS.medium,
+    ...SVG_FONTS.medium,
     fontSize: CHART_FONT_SIZE,
   }
   return (
