@@ -13,6 +13,8 @@ import { isAnalysisWithinLimit } from './recordSchemas'
 
 export type AnalysisInput = Record<keyof Analysis, DecimalInput>
 
+export const PERCENTAGE_RULES: DecimalRules = { min: 0, max: 100, rangeMessage: 'Enter 0 to 100.' }
+
 /** Water is 8.35 lb/gal. The bounds catch a specific gravity or jug weight typed as a density. */
 const MIN_DENSITY_LB_PER_GAL = 4
 const MAX_DENSITY_LB_PER_GAL = 20
@@ -37,11 +39,7 @@ export function toAnalysisInput(analysis?: Analysis | null): AnalysisInput {
 
 /** An empty N, P or K field gives 0. */
 export function createAnalysisSchema(formatter: Formatter): FieldSchema<Analysis, AnalysisInput> {
-  const percentage = createOptionalDecimalSchema(formatter, {
-    min: 0,
-    max: 100,
-    rangeMessage: 'Enter 0 to 100.',
-  })
+  const percentage = createOptionalDecimalSchema(formatter, PERCENTAGE_RULES)
   const nutrientPercentage = percentage.transform((value) => value ?? 0)
   return z
     .object({

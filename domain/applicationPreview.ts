@@ -7,7 +7,7 @@ import { getGoalProgress, getSeasonGoal, type GoalProgress } from './goals'
 import { getProductStock, toProductUnit } from './inventory'
 import { FLOAT_TOLERANCE } from './limits'
 import {
-  applyAnalysis,
+  applyDensity,
   calculateAreaShare,
   calculateSeasonNitrogen,
   HIGH_NITROGEN_RATE_LB_PER_1K,
@@ -75,7 +75,7 @@ export function previewNitrogen(
   const areaShare = calculateAreaShare({ areaSqFt: usage.areaSqFt, propertyAreaSqFt })
   const addedLbPer1k = usage.nLbPer1k * areaShare
   const filledApplications = uncountedApplications.map((application) =>
-    applyAnalysis(application, { ...application, densityLbPerGal: usage.densityLbPerGal }),
+    applyDensity(application, usage.densityLbPerGal),
   )
   const filledLbPer1k = calculateSeasonNitrogen(filledApplications, season).totalLbPer1k
   const totalLbPer1k = baseline.totalLbPer1k + filledLbPer1k + addedLbPer1k

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3'
 
-import { getDensityRules } from './analysisInput'
+import { getDensityRules, PERCENTAGE_RULES } from './analysisInput'
 import {
   createAreaSchema,
   createDecimalSchema,
@@ -87,7 +87,6 @@ export function createCalculatorSchema(
 ): FieldSchema<CalculatorValues, CalculatorInput> {
   const { mode, productId, quantityMode, unit } = input
   const isTargetN = quantityMode === 'targetN'
-  const percentRules = { min: 0, max: 100, rangeMessage: 'Enter 0 to 100.' }
   const densityRules = getDensityRules(formatter)
 
   const targetNFields = {
@@ -97,7 +96,7 @@ export function createCalculatorSchema(
     }),
     rate: hiddenFieldSchema,
     nPct: createDecimalSchema(formatter, {
-      ...percentRules,
+      ...PERCENTAGE_RULES,
       requiredMessage: 'Enter the first number of the N-P-K.',
     }).refine((nPct) => nPct > 0, 'With 0% N, no amount reaches your target.'),
     densityLbPerGal: createDecimalSchema(formatter, {
@@ -111,7 +110,7 @@ export function createCalculatorSchema(
       measure: getRateMeasure(input.rateArea, formatter),
       requiredMessage: 'Enter the rate on the label.',
     }),
-    nPct: createOptionalDecimalSchema(formatter, percentRules),
+    nPct: createOptionalDecimalSchema(formatter, PERCENTAGE_RULES),
     densityLbPerGal: createOptionalDecimalSchema(formatter, densityRules),
   }
   const quantityFields = isTargetN ? targetNFields : productRateFields

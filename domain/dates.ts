@@ -28,6 +28,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return dayjs(toLocalNoon(endDate)).diff(toLocalNoon(startDate), 'day')
 }
 
+export function getMonthStart(date: IsoDate): IsoDate {
+  return `${date.slice(0, 7)}-01`
+}
+
 export function isInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate
 }

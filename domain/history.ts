@@ -1,4 +1,4 @@
-import type { DateRange, IsoDate } from './dates'
+import { getMonthStart, type DateRange, type IsoDate } from './dates'
 import type { Formatter } from './formatter'
 import { formatCount, joinDetails, KIND_LABELS } from './labels'
 import { calculateSeasonNitrogen, type SeasonNitrogen } from './nitrogen'
@@ -51,7 +51,7 @@ export interface MonthGroup {
 export function groupByMonth(entries: readonly HistoryEntry[]): MonthGroup[] {
   const groups: MonthGroup[] = []
   for (const entry of entries) {
-    const startDate = `${entry.date.slice(0, 7)}-01`
+    const startDate = getMonthStart(entry.date)
     const lastGroup = groups[groups.length - 1]
     if (lastGroup?.startDate === startDate) lastGroup.entries.push(entry)
     else groups.push({ startDate, entries: [entry] })

@@ -37,6 +37,13 @@ export function applyAnalysis(application: Application, analysis: Analysis): App
   return { ...nextApplication, nLbPer1k: calculateNitrogenRate(nextApplication) }
 }
 
+export function applyDensity(
+  application: Application,
+  densityLbPerGal: number | null,
+): Application {
+  return applyAnalysis(application, { ...application, densityLbPerGal })
+}
+
 export interface NitrogenContribution {
   application: Application
   /** The application's rate weighted by the share of the property that it covered. */

@@ -4,6 +4,7 @@ import { listOpenPlans } from './plans'
 import type { PlanQuantity, PlanValues } from './planValidation'
 import { calculatePlanWarnings, type PlanWarning } from './planWarnings'
 import { findRecord } from './queries'
+import { getOccurrenceId, isOccurrenceOf } from './recordIds'
 import { copyAsAdHocProduct, type Draft, type PlannedApplication, type Property } from './records'
 import { compareStrings } from './sorting'
 
@@ -13,11 +14,6 @@ export interface PlanTarget {
   id: string
   property: Property
   original?: PlannedApplication
-}
-
-/** Derived, so that a repeated save writes the same records. */
-function getOccurrenceId(seriesId: string, occurrenceIndex: number): string {
-  return `${seriesId}:${occurrenceIndex}`
 }
 
 export function listOccurrenceDates({
@@ -78,8 +74,4 @@ export function previewPlanWarnings(
   const warningsByPlanId = calculatePlanWarnings(database, property, plans)
   const warnings = occurrences.flatMap((occurrence) => warningsByPlanId.get(occurrence.id) ?? [])
   return [...new Map(warnings.map((warning) => [warning.kind, warning])).values()]
-}
-
-export function isOccurrenceOf(plan: PlannedApplication, seriesId: string): boolean {
-  return plan.id.startsWith(`${seriesId}:`)
 }

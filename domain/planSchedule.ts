@@ -1,5 +1,5 @@
 import type { Database } from './database'
-import { addToDate, toLocalNoon, type IsoDate } from './dates'
+import { addToDate, getMonthStart, toLocalNoon, type IsoDate } from './dates'
 import { getPlanStatus } from './plans'
 import { getOwnedRecords } from './queries'
 import type { PlannedApplication } from './records'
@@ -23,10 +23,6 @@ export function groupPlans(database: Database, propertyId: string, today: IsoDat
   }
   groups.closed.reverse()
   return groups
-}
-
-export function getMonthStart(date: IsoDate): IsoDate {
-  return `${date.slice(0, 7)}-01`
 }
 
 /** Returns the plans of the month that contains `date`, by date and in creation order. */

@@ -1,16 +1,18 @@
 import { findStoredRecord, getRecordsById, type Database } from './database'
+import type { IsoDate } from './dates'
 import { memoizeByReference } from './memoize'
 import { ROOT_OWNER_ID } from './recordIndex'
 import {
   isLiveRecord,
   type Application,
   type DataRecord,
+  type MowEntry,
   type Product,
   type Property,
   type RecordOfType,
   type RecordType,
 } from './records'
-import { sortByName } from './sorting'
+import { findLatest, sortByName } from './sorting'
 
 // Every query returns live records only, and the same array until one of those records changes.
 
@@ -71,5 +73,16 @@ const PROPERTY_RECORD_TYPES = ['mow', 'application', 'plan', 'cap', 'seasonGoal'
 export function getPropertyRecords(database: Database, propertyId: string): DataRecord[] {
   return PROPERTY_RECORD_TYPES.flatMap((recordType) =>
     getOwnedRecords(database, recordType, propertyId),
+  )
+}
+
+/** Ignores mows dated after `today`. */
+export function findLastMow(
+  database: Database,
+  propertyId: string,
+  today: IsoDate,
+): MowEntry | undefined {
+  return findLatest(
+    getOwnedRecords(database, 'mow', propertyId).filter(({ date }) => date <= today),
   )
 }

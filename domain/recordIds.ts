@@ -21,3 +21,12 @@ export function getDoneApplicationId(planId: string): string {
 export function getUsageAdjustmentId(applicationId: string): string {
   return `${applicationId}:usage`
 }
+
+/** The id of one of several plans that are saved together. */
+export function getOccurrenceId(seriesId: string, occurrenceIndex: number): string {
+  return `${seriesId}:${occurrenceIndex}`
+}
+
+export function isOccurrenceOf(plan: { id: string }, seriesId: string): boolean {
+  return plan.id.startsWith(`${seriesId}:`)
+}

@@ -1,9 +1,14 @@
 import { isLiveRecord, type DataRecord, type Draft, type StoredRecord } from './records'
 
+/** Returns `now`, or 1 ms after `previousTimestamp` when the clock is not past that yet. */
+export function getTimestampAfter(previousTimestamp: string | undefined, now: Date): string {
+  const earliestTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0
+  return new Date(Math.max(now.getTime(), earliestTime)).toISOString()
+}
+
 /** Always later than `previous`, so an edit wins over its base version even on a slow clock. */
 export function getNextUpdatedAt(previous: StoredRecord | undefined, now: Date): string {
-  const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString()
+  return getTimestampAfter(previous?.updatedAt, now)
 }
 
 /** Sets the sync fields of a new version. `previous` is the stored record with the same id. */

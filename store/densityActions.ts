@@ -1,14 +1,10 @@
 import type { Database } from '@/domain/database'
-import { applyAnalysis } from '@/domain/nitrogen'
+import { applyDensity } from '@/domain/nitrogen'
 import { getProductApplications } from '@/domain/queries'
 import type { Application, Product } from '@/domain/records'
 
 import type { AppStore } from './appStore'
 import { saveRecordSteps } from './writeRecords'
-
-export function applyDensity(application: Application, densityLbPerGal: number): Application {
-  return applyAnalysis(application, { ...application, densityLbPerGal })
-}
 
 /** Returns the product's applications that have no nitrogen rate, recomputed with the density. */
 export function fillMissingDensity(

@@ -1,8 +1,9 @@
+import { applyDensity } from '@/domain/nitrogen'
 import { findRecord } from '@/domain/queries'
 import type { UncountedProduct } from '@/domain/seasonBreakdown'
 
 import type { AppStore } from './appStore'
-import { applyDensity, setProductDensity } from './densityActions'
+import { setProductDensity } from './densityActions'
 import { saveRecordSteps } from './writeRecords'
 
 /** An inventory product keeps the density; an ad hoc or deleted one has only its applications. */

@@ -1,6 +1,7 @@
-import { buildPlans, isOccurrenceOf, type PlanTarget } from '@/domain/planDraft'
+import { buildPlans, type PlanTarget } from '@/domain/planDraft'
 import type { PlanValues } from '@/domain/planValidation'
 import { findRecord, getOwnedRecords } from '@/domain/queries'
+import { isOccurrenceOf } from '@/domain/recordIds'
 import type { PlannedApplication } from '@/domain/records'
 import { toTombstone } from '@/domain/stampRecord'
 

@@ -1,12 +1,9 @@
+import { getOccurrenceId } from '@/domain/recordIds'
 import { copyAsAdHocProduct } from '@/domain/records'
 import type { PlannerValues } from '@/domain/seasonPlannerInput'
 
 import type { AppStore } from './appStore'
 import { saveRecords } from './writeRecords'
-
-export function isPlanInBatch(planId: string, batchId: string): boolean {
-  return planId.startsWith(`${batchId}:`)
-}
 
 /** Plan ids derive from `batchId`, so repeating an interrupted save creates no duplicates. */
 export function saveProposal(
@@ -18,7 +15,7 @@ export function saveProposal(
     store,
     dates.map((date, dateIndex) => ({
       recordType: 'plan',
-      id: `${batchId}:${dateIndex}`,
+      id: getOccurrenceId(batchId, dateIndex),
       propertyId,
       productId: product.id,
       adHocProduct: copyAsAdHocProduct(product),

@@ -1,5 +1,6 @@
 import type { StoredRecord } from '@/domain/records'
 import { compareStrings } from '@/domain/sorting'
+import { getTimestampAfter } from '@/domain/stampRecord'
 import type { CloudDirectory } from '@/services/cloudDirectory'
 
 import { assertNotAborted } from './abort'
@@ -55,8 +56,7 @@ export async function pushSnapshot(
   { deviceId, fileName, now, records, signal }: PushRequest,
 ): Promise<Checkpoint> {
   // `createdAt` identifies and orders this device's files, so it increases even on a slow clock.
-  const earliestTime = checkpoint.lastPush ? Date.parse(checkpoint.lastPush.createdAt) + 1 : 0
-  const createdAt = new Date(Math.max(now.getTime(), earliestTime)).toISOString()
+  const createdAt = getTimestampAfter(checkpoint.lastPush?.createdAt, now)
   const text = serializeSnapshot({ deviceId, createdAt, records })
 
   assertNotAborted(signal)

@@ -1,10 +1,10 @@
 import { getGoalProgress, type GoalProgress } from '@/domain/goals'
+import { isOccurrenceOf } from '@/domain/recordIds'
 import { getPreviousSeason } from '@/domain/season'
 import type { ExistingDates } from '@/domain/seasonPlanner'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useSeasonSummary } from '@/hooks/useSeasonSummary'
 import { useCurrentSeason } from '@/hooks/useSelectedProperty'
-import { isPlanInBatch } from '@/store/seasonPlannerActions'
 
 export interface PlannerBaseline extends SeasonSummary {
   plannedLbPer1k: number
@@ -21,7 +21,7 @@ export function usePlannerBaseline(batchId: string): PlannerBaseline {
     ({ application }) => application.date,
   )
   const plannedContributions = summary.plannedContributions.filter(
-    ({ plan }) => !isPlanInBatch(plan.id, batchId),
+    ({ plan }) => !isOccurrenceOf(plan, batchId),
   )
   const plannedLbPer1k = plannedContributions.reduce(
     (sum, { addedLbPer1k }) => sum + addedLbPer1k,

@@ -11,8 +11,7 @@ import { Text } from '@/components/ui/Text'
 import { SPACING } from '@/constants/theme'
 import { formatDate } from '@/domain/dateFormat'
 import { isInRange } from '@/domain/dates'
-import { getOwnedRecords } from '@/domain/queries'
-import { findLatest } from '@/domain/sorting'
+import { findLastMow, getOwnedRecords } from '@/domain/queries'
 import { useDatabase, useToday } from '@/hooks/useAppStore'
 import { useIsCompact } from '@/hooks/useContentInsets'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -43,9 +42,11 @@ export function MowingTiles(): ReactNode {
   const formatter = useFormatter()
   const today = useToday()
   const season = useCurrentSeason()
-  const mows = getOwnedRecords(useDatabase(), 'mow', useSelectedProperty().id)
+  const database = useDatabase()
+  const { id: propertyId } = useSelectedProperty()
+  const mows = getOwnedRecords(database, 'mow', propertyId)
   const mowCount = mows.filter(({ date }) => isInRange(date, season)).length
-  const lastMow = findLatest(mows.filter(({ date }) => date <= today))
+  const lastMow = findLastMow(database, propertyId, today)
 
   return (
     <View style={styles.tiles}>

@@ -4,11 +4,10 @@ import Droplet from 'lucide-react-native/icons/droplet'
 import type { ReactNode } from 'react'
 
 import { AlertRow } from '@/components/ui/AlertRow'
-import { addToDate } from '@/domain/dates'
 import { calculateSeasonNitrogen } from '@/domain/nitrogen'
 import { describeUncounted } from '@/domain/nitrogenText'
 import { getOwnedRecords } from '@/domain/queries'
-import { getSeasonLabel, getSeasonWindow } from '@/domain/season'
+import { getPreviousSeason, getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -18,10 +17,7 @@ function PreviousSeasonRow(): ReactNode {
   const navigation = useNavigation()
   const formatter = useFormatter()
   const property = useSelectedProperty()
-  const season = getSeasonWindow(
-    addToDate(useCurrentSeason().startDate, -1, 'day'),
-    property.seasonStartMonth,
-  )
+  const season = getPreviousSeason(useCurrentSeason())
   const { totalLbPer1k } = calculateSeasonNitrogen(
     getOwnedRecords(useDatabase(), 'application', property.id),
     season,

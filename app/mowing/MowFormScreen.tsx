@@ -10,13 +10,11 @@ import type { SaveResult } from '@/components/form/useFormSave'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { CLIPPINGS_LABELS } from '@/domain/labels'
-import { getOwnedRecords } from '@/domain/queries'
+import { findLastMow } from '@/domain/queries'
 import { CLIPPINGS, type MowEntry } from '@/domain/records'
-import { findLatest } from '@/domain/sorting'
 import { useAppStore, useNewRecordId } from '@/hooks/useAppStore'
 import { useInitialRecord } from '@/hooks/useInitialRecord'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
-import type { AppState } from '@/store/appStore'
 import { saveRecords } from '@/store/writeRecords'
 
 import { HeightCard } from './HeightCard'
@@ -25,21 +23,16 @@ import type { ScreenProps } from '../navigation/routes'
 
 const CLIPPINGS_OPTIONS = CLIPPINGS.map((value) => ({ value, label: CLIPPINGS_LABELS[value] }))
 
-function findLastMow({ database, today }: AppState, propertyId: string): MowEntry | undefined {
-  return findLatest(
-    getOwnedRecords(database, 'mow', propertyId).filter(({ date }) => date <= today),
-  )
-}
-
 /** `mow` is the stored version when the form edits one. */
 function MowEditor({ mow }: { mow?: MowEntry }): ReactNode {
   const store = useAppStore()
   const property = useSelectedProperty()
   const deleteAction = useDeleteAction(mow, 'Mow')
   const newId = useNewRecordId()
-  const [previousMow] = useState(() =>
-    mow ? undefined : findLastMow(store.getState(), property.id),
-  )
+  const [previousMow] = useState(() => {
+    const { database, today } = store.getState()
+    return mow ? undefined : findLastMow(database, property.id, today)
+  })
   const form = useMowForm(mow, previousMow)
 
   async function saveMow(values: MowValues): Promise<SaveResult> {
