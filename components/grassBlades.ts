@@ -1,4 +1,4 @@
-interface GrassOptions {
+export interface GrassOptions {
   width: number
   /** Blades grow upward from this y coordinate. */
   baselineY: number

@@ -29,10 +29,6 @@ export function getEntryName(entry: HistoryEntry): string {
   return isApplication(entry) ? getApplicationName(entry) : ENTRY_TYPE_LABELS.mow
 }
 
-export function formatEntryCount(entryCount: number): string {
-  return formatCount(entryCount, 'entry', 'entries')
-}
-
 /** Newest first. */
 export function listHistoryEntries(
   mows: readonly MowEntry[],

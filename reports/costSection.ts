@@ -1,11 +1,11 @@
 import type { Formatter } from '@/domain/formatter'
-import { formatCount, KIND_LABELS } from '@/domain/labels'
+import { formatCount, KIND_LABELS, UNKNOWN_FIGURE } from '@/domain/labels'
 import type { CostTotal, SeasonCost } from '@/domain/seasonCost'
 
 import { html, type Html } from './html'
 
 export function formatCost(cost: number | null, formatter: Formatter): string {
-  return cost === null ? '–' : formatter.formatMoney(cost)
+  return cost === null ? UNKNOWN_FIGURE : formatter.formatMoney(cost)
 }
 
 function renderCostRow(label: string, total: CostTotal, formatter: Formatter): Html {

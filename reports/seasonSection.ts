@@ -6,7 +6,7 @@ import type { IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
 import type { GoalProgress } from '@/domain/goals'
 import { formatDateRange } from '@/domain/historyFilter'
-import { formatCount } from '@/domain/labels'
+import { describeUncounted } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
 
@@ -47,8 +47,7 @@ function renderNitrogenFigures(summary: SeasonSummary, formatter: Formatter): Ht
     ${
       uncountedApplications.length > 0 &&
       html`<p class="toned warning">
-        ${formatCount(uncountedApplications.length, 'feeding')} not counted: the product’s density
-        is missing.
+        ${describeUncounted(uncountedApplications.length)}: the product’s density is missing.
       </p>`
     }
   `

@@ -3,10 +3,8 @@ import type { Usage } from '@/domain/applicationUsage'
 import { calculateRatePer1k } from '@/domain/calculator'
 import { isInRange, type IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
+import { UNKNOWN_FIGURE } from '@/domain/labels'
 import { getSeasonLabel } from '@/domain/season'
-
-/** Stands for a figure that the form does not determine yet. */
-const UNKNOWN_FIGURE = '–'
 
 export function formatNitrogenRate(usage: Usage | null, formatter: Formatter): string {
   const nLbPer1k = usage?.nLbPer1k ?? null

@@ -5,8 +5,8 @@ import { TabHeader } from '@/components/ui/Headers'
 import { Screen } from '@/components/ui/Screen'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { getProductQuantityInput, isProductInMode } from '@/domain/calculatorProduct'
-import { FORM_LABELS, joinDetails } from '@/domain/labels'
-import { PRODUCT_FORMS, type Product, type ProductForm } from '@/domain/records'
+import { FORM_OPTIONS, joinDetails } from '@/domain/labels'
+import { type Product, type ProductForm } from '@/domain/records'
 import { useAppStore } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useSelectedProperty } from '@/hooks/useSelectedProperty'
@@ -20,8 +20,6 @@ import { SupplyCard } from './SupplyCard'
 import { TankLoadsCard } from './TankLoadsCard'
 import { updateFields, useCalculatorForm } from './useCalculatorForm'
 import { useRememberSprayer } from './useRememberSprayer'
-
-const MODE_OPTIONS = PRODUCT_FORMS.map((value) => ({ value, label: FORM_LABELS[value] }))
 
 /** Each mode has its own form, so a rate never changes its meaning. Only the area is shared. */
 function Calculator(): ReactNode {
@@ -58,7 +56,7 @@ function Calculator(): ReactNode {
     >
       <SegmentedControl
         accessibilityLabel="Product form"
-        options={MODE_OPTIONS}
+        options={FORM_OPTIONS}
         value={mode}
         onChange={selectMode}
       />

@@ -4,13 +4,14 @@ import { useWatch } from 'react-hook-form'
 import { AreaField } from '@/components/form/AreaField'
 import { ProductPicker } from '@/components/form/ProductPicker'
 import { Card } from '@/components/ui/Card'
+import { Grid } from '@/components/ui/Grid'
 import { isProductInMode } from '@/domain/calculatorProduct'
 import { toDecimalInput } from '@/domain/fieldSchemas'
 import { findRecord } from '@/domain/queries'
 import type { Product } from '@/domain/records'
 import { useDatabase } from '@/hooks/useAppStore'
 
-import { FieldCell, FieldPair } from './FieldPair'
+import { FIELD_WIDTHS } from './fieldWidths'
 import { DensityField, NitrogenPercentField } from './NitrogenFields'
 import { QuantityFields } from './QuantityFields'
 import { updateFields, type CalculatorForm } from './useCalculatorForm'
@@ -48,14 +49,10 @@ export function InputCard({ form, onSelectProduct }: InputCardProps): ReactNode 
         onChange={onSelectProduct}
       />
       <QuantityFields form={form} product={product} />
-      <FieldPair>
-        <FieldCell size="narrow">
-          <NitrogenPercentField form={form} />
-        </FieldCell>
-        <FieldCell size="wide">
-          <AreaField control={control} name="area" label="Area" />
-        </FieldCell>
-      </FieldPair>
+      <Grid minColumnWidth={[FIELD_WIDTHS.narrow, FIELD_WIDTHS.wide]}>
+        <NitrogenPercentField form={form} />
+        <AreaField control={control} name="area" label="Area" />
+      </Grid>
       <DensityField form={form} product={product} />
     </Card>
   )

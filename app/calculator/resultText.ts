@@ -2,13 +2,10 @@ import { calculateTotalForArea } from '@/domain/calculator'
 import type { CalculatorInput } from '@/domain/calculatorInput'
 import type { CalculatorResult } from '@/domain/calculatorResult'
 import type { Formatter } from '@/domain/formatter'
-import { formatCount } from '@/domain/labels'
+import { formatCount, UNKNOWN_FIGURE } from '@/domain/labels'
 import { getUnitLabel } from '@/domain/units'
 
 import type { LiveResult } from './useLiveResult'
-
-/** Stands for a figure that the form does not determine yet. */
-const UNKNOWN_FIGURE = '–'
 
 const FIELD_NAMES: Partial<Record<keyof CalculatorInput, string>> = {
   targetN: 'target nitrogen',

@@ -10,7 +10,7 @@ import { SummaryCard, SummaryFigure } from '@/components/ui/SummaryCard'
 import { BRAND_COLORS } from '@/constants/colors'
 import type { Formatter } from '@/domain/formatter'
 import { getGoalProgress } from '@/domain/goals'
-import { formatCount } from '@/domain/labels'
+import { formatCount, joinSpokenParts, UNKNOWN_FIGURE } from '@/domain/labels'
 import { describeProgress } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
@@ -71,23 +71,23 @@ export function NitrogenSummaryCard({ summary }: { summary: SeasonSummary }): Re
   const { season, goalLbPer1k, totalLbPer1k } = summary
 
   const title = `Nitrogen · ${getSeasonLabel(season)} season`
-  const total = isTotalUnknown(summary) ? '–' : formatter.formatNitrogen(totalLbPer1k)
+  const total = isTotalUnknown(summary) ? UNKNOWN_FIGURE : formatter.formatNitrogen(totalLbPer1k)
   const unitLabel = formatter.measures.nitrogenRate.label
   const unit =
     goalLbPer1k === null ? unitLabel : `of ${formatter.formatNitrogen(goalLbPer1k)} ${unitLabel}`
   const progress = describeGoalStatus(summary, formatter)
   const outlook = describeOutlook(summary, formatter)
-  const spokenParts = [
+  const accessibilityLabel = joinSpokenParts(
     title,
     `${total} ${unit}`,
     progress && progress.figure + progress.suffix,
     outlook,
-  ]
+  )
 
   return (
     <View>
       <PressableScale
-        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        accessibilityLabel={accessibilityLabel}
         onPress={() => navigation.navigate('Nitrogen')}
       >
         <SummaryCard title={title} accessory={<ChevronRight size={18} color={colors.onBrand} />}>

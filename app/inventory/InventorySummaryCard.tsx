@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout'
 import { SummaryCard } from '@/components/ui/SummaryCard'
 import { Text } from '@/components/ui/Text'
 import { getInventorySummary, type InventorySummary } from '@/domain/inventorySummary'
-import { formatCount } from '@/domain/labels'
+import { formatCount, formatEntryCount } from '@/domain/labels'
 import { formatKnownCost } from '@/domain/seasonCost'
 import { useDatabase, useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -13,7 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 function describeOmissions({ unpricedProductCount, usedCost }: InventorySummary): string | null {
   const omissions = [
     unpricedProductCount > 0 && formatCount(unpricedProductCount, 'product'),
-    usedCost.unknownCostCount > 0 && formatCount(usedCost.unknownCostCount, 'entry', 'entries'),
+    usedCost.unknownCostCount > 0 && formatEntryCount(usedCost.unknownCostCount),
   ].filter(Boolean)
   return omissions.length > 0 ? `Leaves out ${omissions.join(' and ')} with no price` : null
 }

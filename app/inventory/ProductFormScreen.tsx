@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { FormScreen } from '@/components/form/FormScreen'
 import type { SaveResult } from '@/components/form/useFormSave'
 import { Text } from '@/components/ui/Text'
-import { formatCount } from '@/domain/labels'
+import { formatEntryCount } from '@/domain/labels'
 import { toProductDraft, type ProductValues } from '@/domain/productInput'
 import { hasProductRecords, isAnalysisChanged, listAnalysisMismatches } from '@/domain/products'
 import type { Product, ProductKind } from '@/domain/records'
@@ -56,7 +56,7 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
       mismatchCount > 0 &&
       (await requestConfirmation({
         title: 'Correct earlier entries?',
-        message: `${formatCount(mismatchCount, 'entry', 'entries')} used the old analysis. If that was a mistake, Sward can work out the nitrogen again, in past seasons too. If the product itself changed, keep them.`,
+        message: `${formatEntryCount(mismatchCount)} used the old analysis. If that was a mistake, Sward can work out the nitrogen again, in past seasons too. If the product itself changed, keep them.`,
         confirmLabel: 'Correct the entries',
         cancelLabel: 'Keep them as they are',
       }))

@@ -6,15 +6,14 @@ import { SegmentedField } from '@/components/form/SegmentedField'
 import { TextField } from '@/components/form/TextField'
 import { Card } from '@/components/ui/Card'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { FORM_LABELS, KIND_LABELS } from '@/domain/labels'
+import { FORM_OPTIONS, KIND_LABELS } from '@/domain/labels'
 import { getDefaultUnit } from '@/domain/products'
-import { PRODUCT_FORMS, PRODUCT_KINDS, type ProductForm } from '@/domain/records'
+import { PRODUCT_KINDS, type ProductForm } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import type { ProductFormHandle } from './useProductForm'
 
 const KIND_OPTIONS = PRODUCT_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind] }))
-const FORM_OPTIONS = PRODUCT_FORMS.map((form) => ({ value: form, label: FORM_LABELS[form] }))
 
 interface ProductTypeFieldsProps {
   form: ProductFormHandle

@@ -1,5 +1,5 @@
 import type { Database } from '@/domain/database'
-import { formatCount } from '@/domain/labels'
+import { formatCount, formatEntryCount } from '@/domain/labels'
 import { listProductCaps, listProductPlans } from '@/domain/products'
 import { getProductApplications } from '@/domain/queries'
 import type { Product } from '@/domain/records'
@@ -14,8 +14,7 @@ function describeDeletion(database: Database, { id: productId, name }: Product):
   return [
     `${name} will leave your inventory, and this can’t be undone.`,
     capCount > 0 && `${formatCount(capCount, 'cap')} will be removed.`,
-    entryCount > 0 &&
-      `History keeps ${formatCount(entryCount, 'entry', 'entries')} under its name.`,
+    entryCount > 0 && `History keeps ${formatEntryCount(entryCount)} under its name.`,
     listProductPlans(database, productId).length > 0 && 'Your plans for it stay.',
   ]
     .filter(Boolean)

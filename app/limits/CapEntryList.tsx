@@ -15,7 +15,7 @@ import { SPACING } from '@/constants/theme'
 import { calculateCapAmount, type ProductCapUsage } from '@/domain/caps'
 import { formatCapNumber, getCapMeasure } from '@/domain/capText'
 import { formatDate } from '@/domain/dateFormat'
-import { formatCount } from '@/domain/labels'
+import { formatEntryCount } from '@/domain/labels'
 import type { Application, ProductCap } from '@/domain/records'
 import { compareByDate } from '@/domain/sorting'
 import { useToday } from '@/hooks/useAppStore'
@@ -75,10 +75,7 @@ export function CapEntryList({ usage }: { usage: ProductCapUsage }): ReactNode {
         <Column style={styles.header}>
           <CapUsageSummary usage={usage} />
           {hasApplications && (
-            <SectionHeader
-              title="This season"
-              detail={formatCount(applications.length, 'entry', 'entries')}
-            />
+            <SectionHeader title="This season" detail={formatEntryCount(applications.length)} />
           )}
         </Column>
       }

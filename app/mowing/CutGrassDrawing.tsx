@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated'
-import Svg, { Line, Path } from 'react-native-svg'
+import Svg, { Line } from 'react-native-svg'
 
-import { createGrassPath } from '@/components/grassBlades'
+import { Grass } from '@/components/Grass'
 import { BRAND_COLORS } from '@/constants/colors'
 import { RADIUS } from '@/constants/theme'
 import { MAX_HEIGHT_IN } from '@/domain/limits'
@@ -22,25 +22,6 @@ const GRASS_LAYERS = [
   { color: BRAND_COLORS.grass[1], minHeight: 104, maxHeight: 132, spacing: 6, seed: 23 },
   { color: BRAND_COLORS.grass[2], minHeight: 60, maxHeight: 112, spacing: 8, seed: 61 },
 ]
-
-/** Draws the lowest `height` points of the grass. */
-function Grass({ width, height }: { width: number; height: number }): ReactNode {
-  const layers = useMemo(
-    () =>
-      GRASS_LAYERS.map((layer) => ({
-        color: layer.color,
-        path: createGrassPath({ ...layer, width, baselineY: height }),
-      })),
-    [width, height],
-  )
-  return (
-    <Svg width={width} height={height}>
-      {layers.map(({ color, path }) => (
-        <Path key={color} d={path} fill={color} />
-      ))}
-    </Svg>
-  )
-}
 
 /** Grass cut at `heightIn`, with the removed tips faded above a dashed line. */
 export function CutGrassDrawing({ heightIn }: { heightIn: number }): ReactNode {
@@ -63,10 +44,10 @@ export function CutGrassDrawing({ heightIn }: { heightIn: number }): ReactNode {
     >
       <Animated.View style={[styles.layer, grassStyle]}>
         <View style={styles.clippings}>
-          <Grass width={width} height={DRAWING_HEIGHT} />
+          <Grass layers={GRASS_LAYERS} width={width} height={DRAWING_HEIGHT} />
         </View>
         <View style={styles.layer}>
-          <Grass width={width} height={MAX_CUT_HEIGHT} />
+          <Grass layers={GRASS_LAYERS} width={width} height={MAX_CUT_HEIGHT} />
         </View>
       </Animated.View>
       <Animated.View style={[styles.layer, lineStyle]}>

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader'
 import { SPACING } from '@/constants/theme'
 import type { DateRange } from '@/domain/dates'
 import { getGoalProgress } from '@/domain/goals'
-import { joinDetails } from '@/domain/labels'
+import { joinDetails, UNKNOWN_FIGURE } from '@/domain/labels'
 import { describeProgress, describeUncounted } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import { listSeasonTotals, type SeasonTotal } from '@/domain/seasonBreakdown'
@@ -31,7 +31,7 @@ function SeasonBar({ total, maxValue }: { total: SeasonTotal; maxValue: number }
   return (
     <BarRow
       title={getSeasonLabel(season)}
-      valueText={isUnknown ? '–' : formatter.formatNitrogen(totalLbPer1k)}
+      valueText={isUnknown ? UNKNOWN_FIGURE : formatter.formatNitrogen(totalLbPer1k)}
       caption={joinDetails(
         describeProgress(progress, today > season.endDate, formatter),
         uncountedCount > 0 && describeUncounted(uncountedCount),

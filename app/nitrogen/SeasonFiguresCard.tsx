@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card'
 import { Column } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import { SPACING } from '@/constants/theme'
+import { joinSpokenParts, UNKNOWN_FIGURE } from '@/domain/labels'
 import { getOwnedRecords } from '@/domain/queries'
 import { calculateSeasonFigures } from '@/domain/seasonFigures'
 import type { SeasonSummary } from '@/domain/seasonSummary'
@@ -55,14 +56,14 @@ export function SeasonFiguresCard({ summary }: { summary: SeasonSummary }): Reac
             key={label}
             accessible
             role="group"
-            accessibilityLabel={[label, valueText, caption].filter(Boolean).join(', ')}
+            accessibilityLabel={joinSpokenParts(label, valueText, caption)}
             style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
           >
             <Text variant="captionStrong" color="textSecondary">
               {label}
             </Text>
             <Text variant="figure" color={valueText === null ? 'textSecondary' : 'text'}>
-              {valueText ?? '–'}
+              {valueText ?? UNKNOWN_FIGURE}
             </Text>
             <Text variant="caption" color="textSecondary">
               {caption}

@@ -3,7 +3,7 @@ import type { BadgeProps } from '@/components/ui/Badge'
 import { formatMonthDay } from '@/domain/dateFormat'
 import { isInRange, type IsoDate } from '@/domain/dates'
 import type { Formatter } from '@/domain/formatter'
-import { formatCount, joinDetails } from '@/domain/labels'
+import { formatCount, joinDetails, UNKNOWN_FIGURE } from '@/domain/labels'
 import { describeProgress, describeUncounted } from '@/domain/nitrogenText'
 import { getSeasonLabel } from '@/domain/season'
 import type { SeasonSummary } from '@/domain/seasonSummary'
@@ -30,7 +30,8 @@ export function describeTotal({ summary, today, formatter }: SeasonTextInput): {
   figure: string
   caption: string
 } {
-  if (isTotalUnknown(summary)) return { figure: '–', caption: 'No total until a density is added' }
+  if (isTotalUnknown(summary))
+    return { figure: UNKNOWN_FIGURE, caption: 'No total until a density is added' }
 
   const { season, totalLbPer1k } = summary
   const { formatNitrogen, measures } = formatter

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
-import { useMemo, type ReactNode } from 'react'
+import { type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Path } from 'react-native-svg'
 
-import { createGrassPath } from '@/components/grassBlades'
+import { Grass } from '@/components/Grass'
 import { Column, Row } from '@/components/ui/Layout'
 import { StripedBackground } from '@/components/ui/StripedBackground'
 import { Text } from '@/components/ui/Text'
@@ -27,14 +27,6 @@ export function OnboardingBanner(): ReactNode {
   const { top } = useSafeAreaInsets()
   const { horizontal } = useContentInsets()
   const isFocused = useIsFocused()
-  const grassPaths = useMemo(
-    () =>
-      GRASS_LAYERS.map((layer) => ({
-        ...layer,
-        path: createGrassPath({ ...layer, width, baselineY: GRASS_HEIGHT }),
-      })),
-    [width],
-  )
 
   return (
     <View
@@ -64,11 +56,7 @@ export function OnboardingBanner(): ReactNode {
         </Text>
       </Column>
       <View aria-hidden style={styles.grass}>
-        <Svg width={width} height={GRASS_HEIGHT}>
-          {grassPaths.map(({ color, path }) => (
-            <Path key={color} d={path} fill={color} />
-          ))}
-        </Svg>
+        <Grass layers={GRASS_LAYERS} width={width} height={GRASS_HEIGHT} />
       </View>
     </View>
   )

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text'
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme'
 import { formatWeekdayDate } from '@/domain/dateFormat'
 import type { IsoDate } from '@/domain/dates'
-import { formatCount } from '@/domain/labels'
+import { formatCount, joinSpokenParts } from '@/domain/labels'
 import { APPLICATION_TYPES, type PlannedApplication } from '@/domain/records'
 import { useToday } from '@/hooks/useAppStore'
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
@@ -23,13 +23,11 @@ export function DayCell({ date, plans, isSelected, onSelect }: DayCellProps): Re
   const { colors, tones } = useTheme()
   const today = useToday()
   const types = APPLICATION_TYPES.filter((type) => plans.some((plan) => plan.type === type))
-  const accessibilityLabel = [
+  const accessibilityLabel = joinSpokenParts(
     formatWeekdayDate(date, today),
     date === today && 'today',
     plans.length > 0 && formatCount(plans.length, 'plan'),
-  ]
-    .filter(Boolean)
-    .join(', ')
+  )
 
   return (
     <Pressable

@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Layout'
 import { ListRow } from '@/components/ui/ListRow'
 import { SPACING } from '@/constants/theme'
 import { formatDate } from '@/domain/dateFormat'
-import { joinDetails } from '@/domain/labels'
+import { joinDetails, joinSpokenParts } from '@/domain/labels'
 import { formatPlanQuantity } from '@/domain/planFormat'
 import { useToday } from '@/hooks/useAppStore'
 import { useIsCompact } from '@/hooks/useContentInsets'
@@ -56,9 +56,7 @@ export function PlanCard({
       <ListRow
         title={name}
         subtitle={details.join('\n')}
-        accessibilityLabel={[name, ...details, hasAlarm && 'reminder on']
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityLabel={joinSpokenParts(name, ...details, hasAlarm && 'reminder on')}
         leading={<CategoryTile category={plan.type} />}
         trailing={hasAlarm && <Bell size={18} color={colors.textSecondary} />}
         hasChevron={!isCompact}

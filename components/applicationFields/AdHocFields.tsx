@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { isBlank } from '@/domain/fieldSchemas'
-import { FORM_LABELS } from '@/domain/labels'
+import { FORM_OPTIONS } from '@/domain/labels'
 import { findProductByName } from '@/domain/productSuggestion'
 import { getProducts } from '@/domain/queries'
-import { PRODUCT_FORMS, type Product } from '@/domain/records'
+import { type Product } from '@/domain/records'
 import { useDatabase } from '@/hooks/useAppStore'
 
 import { useApplicationFields } from './useApplicationFields'
@@ -15,8 +15,6 @@ import { AnalysisFields } from '../form/AnalysisFields'
 import { TextField } from '../form/TextField'
 import { AlertRow } from '../ui/AlertRow'
 import { SegmentedControl } from '../ui/SegmentedControl'
-
-const FORM_OPTIONS = PRODUCT_FORMS.map((value) => ({ value, label: FORM_LABELS[value] }))
 
 function ProductSuggestion({ onSelect }: { onSelect(product: Product): void }): ReactNode {
   const { control } = useApplicationFields()

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { SPACING } from '@/constants/theme'
 import { readArea } from '@/domain/fieldSchemas'
 import { useToday } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -10,6 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { useApplicationFields } from './useApplicationFields'
 import { AreaField } from '../form/AreaField'
 import { DateField } from '../form/DateField'
+import { Grid } from '../ui/Grid'
 
 // The widths, in points, below which a field would wrap or clip its text.
 const MIN_DATE_WIDTH = 112
@@ -34,26 +33,15 @@ function TreatedAreaField({ areaLabel, propertyAreaSqFt }: AreaProps): ReactNode
   return <AreaField control={control} name="area" label={areaLabel} hint={hint} />
 }
 
-/** Two columns of unequal width that stack when they do not fit. */
 export function DateAreaFields(areaProps: AreaProps): ReactNode {
   const { control } = useApplicationFields()
-  const { fontScale } = useWindowDimensions()
   const date = useWatch({ control, name: 'date' })
   const isCurrentYear = date.slice(0, 4) === useToday().slice(0, 4)
   const minDateWidth = isCurrentYear ? MIN_DATE_WIDTH : MIN_DATE_WITH_YEAR_WIDTH
   return (
-    <View style={styles.row}>
-      <View style={[styles.cell, { flexBasis: minDateWidth * fontScale }]}>
-        <DateField control={control} name="date" />
-      </View>
-      <View style={[styles.cell, { flexBasis: MIN_AREA_WIDTH * fontScale }]}>
-        <TreatedAreaField {...areaProps} />
-      </View>
-    </View>
+    <Grid minColumnWidth={[minDateWidth, MIN_AREA_WIDTH]}>
+      <DateField control={control} name="date" />
+      <TreatedAreaField {...areaProps} />
+    </Grid>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
-})

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { RADIUS } from '@/constants/theme'
+import { joinSpokenParts } from '@/domain/labels'
 import { createThemedStyles } from '@/hooks/useTheme'
 
 import { Column, Row } from '../ui/Layout'
@@ -27,7 +28,7 @@ export function BarRow(props: BarRowProps): ReactNode {
     <Column
       accessible
       role="img"
-      accessibilityLabel={[title, valueText, valueCaption, caption].filter(Boolean).join(', ')}
+      accessibilityLabel={joinSpokenParts(title, valueText, valueCaption, caption)}
       gap="xs"
     >
       <Row justify="space-between" align="flex-end">

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 
-import { getProductStock } from '@/domain/inventory'
-import { FORM_LABELS } from '@/domain/labels'
 import { findRecord } from '@/domain/queries'
 import type { Product } from '@/domain/records'
 import { useAppStore, useDatabase } from '@/hooks/useAppStore'
@@ -10,6 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 
 import { PickerButton } from './PickerButton'
 import { ProductSheet, type ProductSheetOptions } from './ProductSheet'
+import { describeProductStock } from './productText'
 import { CategoryTile } from '../ui/IconTile'
 
 interface ProductPickerProps extends ProductSheetOptions {
@@ -57,10 +56,7 @@ export function ProductPicker({
         label={label}
         valueText={product?.name ?? fallbackText}
         placeholder="Choose a product"
-        detail={
-          product &&
-          `${FORM_LABELS[product.form]} · ${formatter.formatAmount(getProductStock(database, product).onHand, product.unit)} on hand`
-        }
+        detail={product && describeProductStock(database, product, formatter)}
         leading={product && <CategoryTile category={product.kind} />}
         error={error}
         onPress={() => setIsOpen(true)}

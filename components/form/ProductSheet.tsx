@@ -2,14 +2,13 @@ import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 
-import { getProductStock } from '@/domain/inventory'
-import { FORM_LABELS, joinDetails } from '@/domain/labels'
 import { getProducts } from '@/domain/queries'
 import type { Product, ProductKind } from '@/domain/records'
 import { filterByName } from '@/domain/search'
 import { useDatabase } from '@/hooks/useAppStore'
 import { useFormatter } from '@/hooks/useFormatter'
 
+import { describeProductStock } from './productText'
 import { SearchInput } from './SearchInput'
 import { CategoryTile, IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
@@ -71,10 +70,7 @@ export function ProductSheet(props: ProductSheetProps): ReactNode {
           <OptionRow
             key={product.id}
             title={product.name}
-            subtitle={joinDetails(
-              FORM_LABELS[product.form],
-              `${formatter.formatAmount(getProductStock(database, product).onHand, product.unit)} on hand`,
-            )}
+            subtitle={describeProductStock(database, product, formatter)}
             leading={<CategoryTile category={product.kind} />}
             isSelected={product.id === productId}
             onPress={() => closeAndRun(() => onSelect(product))}

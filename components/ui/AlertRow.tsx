@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ToneName } from '@/constants/colors'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme'
+import { joinSpokenParts } from '@/domain/labels'
 import { useIsCompact } from '@/hooks/useContentInsets'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -64,7 +65,7 @@ export function AlertRow({
     )
   return (
     <PressableScale
-      accessibilityLabel={[title, message].filter(Boolean).join(', ')}
+      accessibilityLabel={joinSpokenParts(title, message)}
       onPress={() => onPress()}
       style={style}
     >

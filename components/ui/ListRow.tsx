@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'r
 
 import type { ToneName } from '@/constants/colors'
 import { SPACING } from '@/constants/theme'
+import { joinSpokenParts } from '@/domain/labels'
 import { createThemedStyles, useTheme } from '@/hooks/useTheme'
 
 import { Badge, type BadgeProps } from './Badge'
@@ -90,9 +91,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <Pressable
       role="button"
-      accessibilityLabel={[title, badge?.label, subtitle, value, valueCaption]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinSpokenParts(title, badge?.label, subtitle, value, valueCaption)}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...accessibilityProps}
