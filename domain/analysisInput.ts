@@ -8,6 +8,7 @@ import {
   type FieldSchema,
 } from './fieldSchemas'
 import type { Formatter } from './formatter'
+import { memoizeByReference } from './memoize'
 import type { Analysis } from './records'
 import { isAnalysisWithinLimit } from './recordSchemas'
 
@@ -54,3 +55,6 @@ export function createAnalysisSchema(formatter: Formatter): FieldSchema<Analysis
       message: 'N, P and K add up to more than 100.',
     })
 }
+
+/** For forms that validate on every keystroke. */
+export const getAnalysisSchema = memoizeByReference(createAnalysisSchema)

@@ -1,10 +1,9 @@
-import { createAnalysisSchema } from './analysisInput'
+import { getAnalysisSchema } from './analysisInput'
 import type { ApplicationInput } from './applicationInput'
 import { calculateProductAmount, calculateRatePer1k } from './calculator'
 import { readArea, readDecimal, validateDecimal, type DecimalInput } from './fieldSchemas'
 import type { Formatter } from './formatter'
 import type { Measure } from './measures'
-import { memoizeByReference } from './memoize'
 import { calculateNitrogenRate } from './nitrogen'
 import type { Analysis, QuantityMode } from './records'
 import { convertAmount, getConvertibleUnits, type Unit } from './units'
@@ -24,8 +23,6 @@ type UsageInput = Pick<
   ApplicationInput,
   'productId' | 'isAdHoc' | 'analysis' | 'cost' | 'area' | 'quantityMode' | 'quantity' | 'unit'
 >
-
-const getAnalysisSchema = memoizeByReference(createAnalysisSchema)
 
 export function listAvailableUnits(
   { productUnit, analysis }: Pick<ApplicationInput, 'productUnit' | 'analysis'>,

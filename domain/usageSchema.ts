@@ -1,6 +1,6 @@
 import { z } from 'zod/v3'
 
-import { createAnalysisSchema, type AnalysisInput } from './analysisInput'
+import { getAnalysisSchema, type AnalysisInput } from './analysisInput'
 import type { ApplicationInput } from './applicationInput'
 import { getQuantityMeasure, listAvailableUnits } from './applicationUsage'
 import {
@@ -48,7 +48,7 @@ export function createUsageFieldSchemas(
       .nullable()
       .refine((productId) => isAdHoc || productId !== null, requiredMessages.product),
     productName: isAdHoc ? createNameSchema('Enter the product’s name.') : z.string(),
-    analysis: createAnalysisSchema(formatter),
+    analysis: getAnalysisSchema(formatter),
     area: createAreaSchema(formatter),
     quantity: createDecimalSchema(formatter, {
       measure: getQuantityMeasure(quantityMode, formatter),
