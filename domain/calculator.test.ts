@@ -38,7 +38,7 @@ it('gives the 28.8 oz that GroMax publishes for 6 oz per 1,000 on 4,800 sq ft', 
   expect(mix.productAmount).toBeCloseTo(28.8)
 })
 
-it('gives back the target N when a calculated amount is logged', () => {
+it('returns the target N when a calculated amount is logged', () => {
   const createNumber = (min, max) => fc.double({ min, max, noNaN: true })
   const inputs = fc.record({
     quantity: createNumber(0.01, 5),

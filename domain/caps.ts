@@ -32,11 +32,13 @@ type ProductUse = Pick<Application, 'amount' | 'unit' | 'areaSqFt' | 'densityLbP
  * Returns what one use adds to `cap`, in the cap's unit. A `per1k` rate is not weighted by area,
  * because a label limit holds for every treated spot.
  */
-export function calculateCapAmount(cap: CapTerms, use: ProductUse): number {
-  const { amount, unit, densityLbPerGal } = use
+export function calculateCapAmount(cap: CapTerms, productUse: ProductUse): number {
+  const { amount, unit, densityLbPerGal } = productUse
   const capUnitAmount =
     convertAmount({ amount, fromUnit: unit, toUnit: cap.unit, densityLbPerGal }) ?? 0
-  return cap.basis === 'per1k' ? calculateRatePer1k(capUnitAmount, use.areaSqFt) : capUnitAmount
+  return cap.basis === 'per1k'
+    ? calculateRatePer1k(capUnitAmount, productUse.areaSqFt)
+    : capUnitAmount
 }
 
 export interface CapUsage<Cap extends CapTerms = ProductCap> {
@@ -55,7 +57,10 @@ export function calculateCapUsage<Cap extends CapTerms & Pick<ProductCap, 'produ
   const applications = propertyApplications.filter(
     ({ productId, date }) => productId === cap.productId && isInRange(date, season),
   )
-  const usedAmount = applications.reduce((sum, use) => sum + calculateCapAmount(cap, use), 0)
+  const usedAmount = applications.reduce(
+    (sum, productUse) => sum + calculateCapAmount(cap, productUse),
+    0,
+  )
   const status = getCapStatus({ usedAmount, capAmount: cap.capAmount })
   return { cap, usedAmount, status, applications }
 }

@@ -36,7 +36,7 @@ export function calculatePlanWarnings(
     const product = findRecord(database, 'product', plan.productId)
     const { amount, unit, areaSqFt } = estimatePlan(database, plan, property)
     if (!product || amount === null) continue
-    const use = { amount, unit, areaSqFt, densityLbPerGal: product.densityLbPerGal }
+    const productUse = { amount, unit, areaSqFt, densityLbPerGal: product.densityLbPerGal }
     const warnings: PlanWarning[] = []
 
     const cap = findRecord(database, 'cap', getCapId(property.id, product.id))
@@ -50,14 +50,14 @@ export function calculatePlanWarnings(
           applications,
           getSeasonWindowForYear(startYear, property.seasonStartMonth),
         ).usedAmount
-      const projectedAmount = usedAmount + calculateCapAmount(cap, use)
+      const projectedAmount = usedAmount + calculateCapAmount(cap, productUse)
       projectedCapAmounts.set(seasonKey, projectedAmount)
       if (getCapStatus({ usedAmount: projectedAmount, capAmount: cap.capAmount }) === 'exceeded')
         warnings.push({ kind: 'cap', cap, projectedAmount })
     }
 
     const stock = remainingStocks.get(product.id) ?? getProductStock(database, product).onHand
-    const remainingStock = stock - (toProductUnit(product, use) ?? 0)
+    const remainingStock = stock - (toProductUnit(product, productUse) ?? 0)
     remainingStocks.set(product.id, remainingStock)
     if (remainingStock < -FLOAT_TOLERANCE)
       warnings.push({ kind: 'stock', missingAmount: -remainingStock, unit: product.unit })

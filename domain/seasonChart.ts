@@ -53,7 +53,7 @@ const MIN_MONTH_LABEL_SPACING = 36
 /** The top of the value axis when there is nothing to plot. */
 const DEFAULT_MAX_LB_PER_1K = 4
 
-const linePath = line<Point>(
+const createLinePath = line<Point>(
   ({ x }) => x,
   ({ y }) => y,
 )
@@ -61,12 +61,12 @@ const linePath = line<Point>(
   .digits(1)
 
 function createAreaPath(points: Point[], baselineY: number): string {
-  const areaPath = area<Point>(
+  const generateArea = area<Point>(
     ({ x }) => x,
     baselineY,
     ({ y }) => y,
   )
-  return areaPath.curve(curveStepAfter).digits(1)(points) ?? ''
+  return generateArea.curve(curveStepAfter).digits(1)(points) ?? ''
 }
 
 /** Only differences between parsed dates are used, so the time zone has no effect. */
@@ -135,14 +135,14 @@ export function createSeasonChart(input: SeasonChartInput): SeasonChart {
       x: getPreviousX(application.date),
       y: getY(cumulativeLbPer1k),
     }))
-    return linePath(listLinePoints(origin, corners, plot.right)) ?? ''
+    return createLinePath(listLinePoints(origin, corners, plot.right)) ?? ''
   }
 
   return {
     plot,
-    appliedPath: linePath(appliedPoints) ?? '',
+    appliedPath: createLinePath(appliedPoints) ?? '',
     appliedAreaPath: createAreaPath(appliedPoints, plot.bottom),
-    projectedPath: plannedSteps.length > 0 ? linePath(projectedPoints) : null,
+    projectedPath: plannedSteps.length > 0 ? createLinePath(projectedPoints) : null,
     previousPath: previousSummary?.contributions.length
       ? createPreviousPath(previousSummary)
       : null,

@@ -10,7 +10,7 @@ import {
   selectOption,
 } from './appDriver'
 
-test('a first lawn and its first feeding survive a reload', async ({ page }) => {
+test('a first property and its first application survive a reload', async ({ page }) => {
   await openApp(page)
   await addFirstProperty(page)
   await expect(findControl(page, 'button', /^Nitrogen · 2027 season, 0\.00 /)).toBeVisible()

@@ -104,7 +104,9 @@ test('an enthusiast passes a cap, which resets in the next season', async ({ pag
   await expect(findControl(page, 'button', /^Within your caps/)).toBeVisible()
 })
 
-test('a professional feeds two lawns from one stock and exports last season', async ({ page }) => {
+test('a professional feeds two properties from one stock and exports last season', async ({
+  page,
+}) => {
   await startFirstSeason(page, '4')
   await logNewProduct(page, TURF_FOOD)
   await pressButton(page, /switch lawn$/)

@@ -6,7 +6,7 @@ import { exportBackup, openSettings, pickBackup } from './backupDriver'
 const sortRecords = (backup) =>
   JSON.parse(backup).records.sort((left, right) => left.id.localeCompare(right.id))
 
-test('export, erase and restore give back every record', async ({ page }) => {
+test('export, erase and restore preserve every record', async ({ page }) => {
   await openApp(page, { scenario: 'enthusiast' })
   await openSettings(page)
   const backup = await exportBackup(page)

@@ -30,7 +30,7 @@ test('a mow logged on a second device reaches the first', async ({ page, context
   await expect(page.getByText('3.5 in', { exact: true })).toBeVisible()
 })
 
-test('a device with another account finds no lawn', async ({ page, context }) => {
+test('a device with another account finds no property', async ({ page, context }) => {
   await openSyncedDevice(page)
   const secondPage = await context.newPage()
   await openApp(secondPage, { device: '2', account: '2' })
@@ -40,7 +40,7 @@ test('a device with another account finds no lawn', async ({ page, context }) =>
   await expect(secondPage.getByText('No lawns found yet')).toBeVisible()
 })
 
-test('choosing a sync folder removes the banner', async ({ page }) => {
+test('choosing a sync directory removes the banner', async ({ page }) => {
   await openApp(page, { scenario: 'blank', syncDirectory: 'none' })
 
   await pressButton(page, 'Sync off – data stays on this device')

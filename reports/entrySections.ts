@@ -21,7 +21,7 @@ function renderNitrogen({ nLbPer1k }: Application, formatter: Formatter): Html {
   return html`${nLbPer1k === 0 ? '–' : formatter.formatNitrogen(nLbPer1k)}`
 }
 
-/** A part-lawn application adds less than its own rate to the season, so it states both. */
+/** A partial-area application adds less than its own rate to the season, so it states both. */
 function formatApplicationDetails(application: Application, formatter: Formatter): string {
   const { areaSqFt, carrierGalPer1k, nLbPer1k, nPct, pPct, kPct } = application
   const analysisText = formatAnalysis(application)

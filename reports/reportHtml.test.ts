@@ -61,7 +61,7 @@ it('states the season total against the goal', () => {
   expect(text).toContain('1.44 of 4.00 lb N / 1,000 sq ft 2.56 under the goal')
 })
 
-it('draws one chart marker for each feeding', () => {
+it('draws one chart marker for each application', () => {
   expect(renderMarkup({ entries: MONTHLY_APPLICATIONS }).match(/<circle/g)).toHaveLength(3)
 })
 
@@ -135,7 +135,7 @@ it('keeps the whole season total when the entries are filtered by type', () => {
   expect(text).toMatch(/Entries limited to: Mows .* 2027 season .* 1\.44 lb N/)
 })
 
-it('states feedings that are not counted', () => {
+it('states applications that are not counted', () => {
   expect(renderText({ entries: [createApplication({ unit: 'gal' })] })).toContain(
     '1 feeding not counted',
   )
@@ -147,7 +147,7 @@ it('states applications that have no price', () => {
   expect(renderText({ entries })).toContain('Total 2 applications, 1 without a price $6.00')
 })
 
-it('gives both rates of a part-lawn feeding', () => {
+it('gives both rates of a partial-area application', () => {
   const text = renderText({ entries: [createApplication({ areaSqFt: 2500 })] })
 
   expect(text).toContain('10 lb 4 lb 0.96 $6.00 Fertilizer · 2,500 sq ft · adds 0.48 lb N / 1,000')

@@ -21,7 +21,7 @@ async function exportRecords(store) {
   return (await readBackup(createPickedFile(content))).snapshot.records
 }
 
-it('gives back every record, tombstone and marker after a device erase', async () => {
+it('restores every record, tombstone and marker after a device erase', async () => {
   const store = await createTestStore({ records: RECORDS })
   const expectedRecords = getRecordsById(store)
   const backupRecords = await exportRecords(store)
@@ -32,7 +32,7 @@ it('gives back every record, tombstone and marker after a device erase', async (
   expect(getRecordsById(store)).toEqual(expectedRecords)
 })
 
-it('gives back every live record after an erase of all devices', async () => {
+it('restores every live record after an erase of all devices', async () => {
   const store = await createTestStore({ records: RECORDS })
   const backupRecords = await exportRecords(store)
 

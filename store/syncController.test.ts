@@ -166,7 +166,7 @@ describe('failures', () => {
   })
 })
 
-describe('a run in flight', () => {
+describe('a run in progress', () => {
   it('resolves with off as soon as sync is turned off', async () => {
     const { outcome } = await startSlowSync()
 

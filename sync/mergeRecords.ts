@@ -28,7 +28,9 @@ export function hasEqualContent(left: unknown, right: unknown): boolean {
 function serializeCanonically(record: VersionedRecord): string {
   return JSON.stringify(record, (_key, value: unknown) =>
     isObject(value)
-      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareStrings(a, b)))
+      ? Object.fromEntries(
+          Object.entries(value).sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey)),
+        )
       : value,
   )
 }

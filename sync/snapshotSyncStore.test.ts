@@ -29,7 +29,7 @@ describe('a push', () => {
   it('keeps only this device’s newest file and the one before it', async () => {
     const device = await launchSyncedDevice(files, { records: [property] })
 
-    for (let count = 0; count < 3; count++) await saveAndSync(device)
+    for (let saveIndex = 0; saveIndex < 3; saveIndex++) await saveAndSync(device)
 
     const recordCounts = [...files.values.values()].map((text) => JSON.parse(text).records.length)
     expect(recordCounts).toEqual([3, 4])
@@ -39,7 +39,7 @@ describe('a push', () => {
     files.values.set('other.json', createSnapshotText([mow]))
     const device = await launchSyncedDevice(files)
 
-    for (let count = 0; count < 3; count++) await saveAndSync(device)
+    for (let saveIndex = 0; saveIndex < 3; saveIndex++) await saveAndSync(device)
 
     expect(files.values.has('other.json')).toBe(true)
   })
@@ -48,7 +48,7 @@ describe('a push', () => {
     const device = await launchSyncedDevice(files, { records: [property] })
     jest.spyOn(device.directory, 'deleteFile').mockRejectedValue(new Error('delete failed'))
 
-    for (let count = 0; count < 2; count++) await saveAndSync(device)
+    for (let saveIndex = 0; saveIndex < 2; saveIndex++) await saveAndSync(device)
 
     expect(device.getStatus().state).toBe('synced')
   })
@@ -178,7 +178,7 @@ describe.each([
   })
 
   it('is never removed', async () => {
-    for (let count = 0; count < 3; count++) await saveAndSync(device)
+    for (let saveIndex = 0; saveIndex < 3; saveIndex++) await saveAndSync(device)
 
     expect(files.values.get('bad.json')).toBe(text)
   })

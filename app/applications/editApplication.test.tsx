@@ -33,7 +33,7 @@ it.each([
   ])
 })
 
-it('keeps the stored analysis, lawn area and unit price when the amount changes', async () => {
+it('keeps the stored analysis, property area and unit price when the amount changes', async () => {
   const services = await openEditForm([
     createProperty({ areaSqFt: 8000 }),
     createProduct({ nPct: 30 }),

@@ -31,7 +31,7 @@ async function renderForm(extraRecords = []) {
   return services
 }
 
-async function enterFeeding(extraRecords = []) {
+async function enterFertilizerApplication(extraRecords = []) {
   const services = await renderForm(extraRecords)
   await selectProduct('Turf food')
   await fillField('Amount used', '10')
@@ -39,8 +39,8 @@ async function enterFeeding(extraRecords = []) {
 }
 
 describe('saving', () => {
-  it('stores the product copy, the lawn area and the cost', async () => {
-    const services = await enterFeeding()
+  it('stores the product copy, the property area and the cost', async () => {
+    const services = await enterFertilizerApplication()
 
     await pressButton('Save application')
 
@@ -59,7 +59,7 @@ describe('saving', () => {
   })
 
   it('gives a success haptic', async () => {
-    const services = await enterFeeding()
+    const services = await enterFertilizerApplication()
 
     await pressButton('Save application')
 
@@ -67,7 +67,7 @@ describe('saving', () => {
   })
 
   it('saves once on a double tap', async () => {
-    const services = await enterFeeding()
+    const services = await enterFertilizerApplication()
     const saveButton = screen.getByRole('button', { name: 'Save application' })
 
     fireEvent.press(saveButton)
@@ -78,7 +78,7 @@ describe('saving', () => {
   })
 
   it('keeps the form and reports a failed write', async () => {
-    const services = await enterFeeding()
+    const services = await enterFertilizerApplication()
     services.storage.remainingWriteCount = 0
 
     await pressButton('Save application')
@@ -97,7 +97,7 @@ describe('saving', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible()
   })
 
-  it('repeats a feeding in three taps from the Dashboard', async () => {
+  it('repeats an application in three taps from the Dashboard', async () => {
     const earlier = createApplication({ date: '2027-08-01', amount: 12.5, spreaderSetting: '5.5' })
     const { services } = await renderApp({ records: [createProperty(), createProduct(), earlier] })
 
@@ -117,7 +117,7 @@ describe('validation', () => {
     ['Area treated', '0', 'Enter a number above 0.'],
     ['Amount used', 'abc', 'Enter a number, like 12 or 2.5.'],
   ])('rejects %s "%s" and keeps the text', async (label, text, expectedMessage) => {
-    await enterFeeding()
+    await enterFertilizerApplication()
     await fillField(label, text)
 
     await pressButton('Save application')
@@ -127,7 +127,7 @@ describe('validation', () => {
   })
 
   it('rejects a date more than a year ahead', async () => {
-    const services = await enterFeeding()
+    const services = await enterFertilizerApplication()
     await pickDate(services, '2028-09-12')
 
     await pressButton('Save application')

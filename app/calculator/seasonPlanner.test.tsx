@@ -40,11 +40,11 @@ it('saves evenly spaced applications that reach the goal', async () => {
 
   await pressButton('Save 3 plans')
 
-  const feeding = { targetRate: 0.75, rateUnit: 'lb_n', reminder: false }
+  const planFields = { targetRate: 0.75, rateUnit: 'lb_n', reminder: false }
   expect(await readStoredPlans(services)).toMatchObject([
-    { ...feeding, date: '2027-09-11' },
-    { ...feeding, date: '2027-10-11' },
-    { ...feeding, date: '2027-11-10' },
+    { ...planFields, date: '2027-09-11' },
+    { ...planFields, date: '2027-10-11' },
+    { ...planFields, date: '2027-11-10' },
   ])
 })
 

@@ -38,13 +38,13 @@ it('shows the total that the open plans reach', async () => {
   expect(screen.getByText('Plans take you to 1.75')).toBeVisible()
 })
 
-it('says how many feedings are not counted', async () => {
+it('says how many applications are not counted', async () => {
   await renderDashboard(createApplication({ form: 'liquid', unit: 'gal' }))
 
   expect(screen.getByText('1 feeding not counted')).toBeVisible()
 })
 
-it('shows a dash and the reason when every feeding is uncounted', async () => {
+it('shows a dash and the reason when every application is uncounted', async () => {
   await renderDashboard(createApplication({ form: 'liquid', unit: 'gal' }), createSeasonGoal())
 
   expect(screen.getByRole('button', SUMMARY_CARD)).toHaveAccessibleName(

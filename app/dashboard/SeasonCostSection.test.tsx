@@ -11,7 +11,7 @@ it('is hidden when the season has no applications', async () => {
   expect(screen.queryByText('Season cost')).toBeNull()
 })
 
-it('shows the total and the cost of each type for the selected lawn', async () => {
+it('shows the total and the cost of each type for the selected property', async () => {
   await renderDashboard(
     createApplication({ cost: 6 }),
     createApplication({ type: 'pgr', cost: 2.5 }),

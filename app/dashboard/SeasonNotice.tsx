@@ -34,7 +34,7 @@ function PreviousSeasonRow(): ReactNode {
   )
 }
 
-/** The row under the summary card: uncounted feedings, or last season until the first feeding. */
+/** The row under the summary card: uncounted applications, or last season until the first application. */
 export function SeasonNotice({ summary }: { summary: SeasonSummary }): ReactNode {
   const navigation = useNavigation()
   const uncountedCount = summary.uncountedApplications.length

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { Sheet } from '@/components/ui/Sheet'
-import { type HistoryEntry } from '@/domain/history'
+import type { HistoryEntry } from '@/domain/history'
 import { EMPTY_FILTER, listFilterLabels, listLoggedProducts } from '@/domain/historyFilter'
 import { formatEntryCount } from '@/domain/labels'
 

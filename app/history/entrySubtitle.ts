@@ -11,7 +11,7 @@ function toNonBreaking(text: string): string {
   return text.replace(/ /g, '\u00a0')
 }
 
-/** A spot treatment shows its area, and a whole-lawn application its cost. */
+/** A spot treatment shows its area, and a whole-property application its cost. */
 function formatApplicationDetails(application: Application, formatter: Formatter): string {
   const { amount, unit, areaSqFt, propertyAreaSqFt, cost } = application
   return joinDetails(

@@ -27,13 +27,13 @@ it('heads each month with its totals', async () => {
   expect(screen.getByText('1 mow')).toBeVisible()
 })
 
-it('leaves out the entries of other lawns', async () => {
+it('leaves out the entries of other properties', async () => {
   await renderHistory([createMow(), createMow({ propertyId: 'property-2' })])
 
   expect(queryEntryRows()).toHaveLength(1)
 })
 
-it('shows the amount, cost and rate of a feeding', async () => {
+it('shows the amount, cost and rate of an application', async () => {
   await renderHistory([createApplication({ amount: 10, cost: 6 })])
 
   expect(queryEntryRows()[0]).toHaveAccessibleName(

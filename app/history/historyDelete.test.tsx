@@ -33,7 +33,7 @@ it('removes the row through its accessibility action', async () => {
   expect(screen.getByText('Turf food 24-0-6 deleted')).toBeVisible()
 })
 
-it('takes a deleted feeding out of the month total', async () => {
+it('takes a deleted application out of the month total', async () => {
   await renderHistory(RECORDS)
 
   await deleteApplication()

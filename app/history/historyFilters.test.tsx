@@ -121,7 +121,7 @@ it('clears the filters from the no-match state', async () => {
   expect(listEntryLabels()).toHaveLength(3)
 })
 
-it('resets the product, dates and search when the lawn changes', async () => {
+it('resets the product, dates and search when the property changes', async () => {
   await renderHistory([
     ...ENTRIES,
     createProperty({ id: 'property-2', name: 'Side' }),

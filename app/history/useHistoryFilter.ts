@@ -7,7 +7,7 @@ export interface FilterProps {
   onChange(changes: Partial<HistoryFilter>): void
 }
 
-/** When `propertyId` changes only the type is kept: seasons, products and notes differ by lawn. */
+/** When `propertyId` changes only the type is kept: seasons, products and notes differ by property. */
 export function useHistoryFilter(propertyId: string): FilterProps {
   const [filter, setFilter] = useState(EMPTY_FILTER)
   const [filteredPropertyId, setFilteredPropertyId] = useState(propertyId)

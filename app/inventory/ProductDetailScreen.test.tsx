@@ -48,7 +48,7 @@ it('explains negative stock', async () => {
   expect(screen.getByText(/^You’ve logged 2 lb more than you had/)).toBeVisible()
 })
 
-it('opens a use on another lawn from a row that names that lawn', async () => {
+it('opens a use on another property from a row that names that property', async () => {
   await openProduct({ records: SIDE_RECORDS })
 
   await pressButton('Side, Sep 11 · 2,000 sq ft, −4 lb, $6.00')
@@ -68,7 +68,7 @@ it('lists only restocks under that filter', async () => {
 it.each([
   ['a usage adjustment', createStockAdjustment({ quantity: -10, applicationId: 'deleted-1' })],
   ['an application from another device', createApplication({ propertyId: 'deleted-1' })],
-])('lists %s of a deleted lawn as a use', async (_description, record) => {
+])('lists %s of a deleted property as a use', async (_description, record) => {
   await openProduct({ records: [record, createRestock()] })
 
   await selectOption('Uses')

@@ -4,7 +4,7 @@ import { GERMAN_LOCALE, US_LOCALE } from '@/dev/locales'
 import { createApplication, createProduct, createProperty } from '@/test/factories'
 import { pressButton, renderApp } from '@/test/renderApp'
 
-/** 0.4992 on the whole lawn and 0.96 on half of it; repeating the latter adds another 0.48. */
+/** 0.4992 on the whole property and 0.96 on half of it; repeating the latter adds another 0.48. */
 const RECORDS = [
   createProperty(),
   createProduct(),

@@ -13,7 +13,7 @@ async function openEditForm() {
   await pressButton('Edit Front')
 }
 
-it('lists each lawn with its season total', async () => {
+it('lists each property with its season total', async () => {
   await renderApp({ records: [createProperty(), SIDE_PROPERTY, createApplication({ amount: 10 })] })
 
   await pressButton('Front, switch lawn')
@@ -26,7 +26,7 @@ it('lists each lawn with its season total', async () => {
   ).not.toBeChecked()
 })
 
-it('remembers the selected lawn after a restart', async () => {
+it('remembers the selected property after a restart', async () => {
   const { services, view } = await renderApp({ records: [createProperty(), SIDE_PROPERTY] })
   await pressButton('Front, switch lawn')
   await selectOption(/^Side/)
@@ -37,7 +37,7 @@ it('remembers the selected lawn after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Side, switch lawn' })).toBeVisible()
 })
 
-it('filters a long list of lawns by name', async () => {
+it('filters a long list of properties by name', async () => {
   const clientProperties = Array.from({ length: 7 }, (_, index) =>
     createProperty({ id: `client-${index}`, name: `Client ${index}` }),
   )
@@ -49,7 +49,7 @@ it('filters a long list of lawns by name', async () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName(/^Side/)
 })
 
-it('selects a lawn that was just added', async () => {
+it('selects a property that was just added', async () => {
   await renderApp({ records: [createProperty()] })
   await pressButton('Front, switch lawn')
   await pressButton('Add a lawn')
@@ -65,7 +65,7 @@ it('selects a lawn that was just added', async () => {
   )
 })
 
-it('states the record count before deleting a lawn', async () => {
+it('states the record count before deleting a property', async () => {
   await renderApp({ records: [createProperty(), createMow(), createApplication()] })
   await openEditForm()
 
@@ -74,7 +74,7 @@ it('states the record count before deleting a lawn', async () => {
   expect(screen.getByText(/^2 records will be deleted with it/)).toBeVisible()
 })
 
-it('returns to first run when the last lawn is deleted', async () => {
+it('returns to first run when the last property is deleted', async () => {
   await renderApp({ records: [createProperty(), createMow()] })
   await openEditForm()
 

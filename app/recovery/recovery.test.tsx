@@ -94,7 +94,7 @@ it('gets a lost record back from the cloud after the repair', async () => {
   expect(await readStoredMows(services)).toEqual([MOW])
 })
 
-describe('when the damaged part held the lawn', () => {
+describe('when the damaged part held the property', () => {
   function createStorageWithoutProperty() {
     const storage = new MemoryStorage([
       MOW,
@@ -113,7 +113,7 @@ describe('when the damaged part held the lawn', () => {
     expect(screen.getByRole('button', { name: 'Recovered lawn, 7,000 sq ft' })).toBeVisible()
   })
 
-  it('prefers the original lawn from the cloud to the replacement', async () => {
+  it('prefers the original property from the cloud to the replacement', async () => {
     const syncStore = new FakeSyncStore(new Map([[PROPERTY.id, PROPERTY]]))
     await renderApp({ storage: createStorageWithoutProperty(), syncStore })
 

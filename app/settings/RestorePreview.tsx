@@ -70,17 +70,23 @@ const RECORD_GROUPS: RecordGroup[] = [
   },
 ]
 
-function AddedCount({ group, count }: { group: RecordGroup; count: number }): ReactNode {
+function AddedCount({
+  group,
+  recordCount,
+}: {
+  group: RecordGroup
+  recordCount: number
+}): ReactNode {
   const { formatNumber } = useFormatter()
   return (
     <Row accessible gap="sm" align="flex-start">
       <IconTile icon={group.icon} tone={group.tone} />
       <Column gap="none" isFlexible>
         <Text variant="control" isTabular>
-          +{formatNumber(count)}
+          +{formatNumber(recordCount)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {count === 1 ? group.singularLabel : group.pluralLabel}
+          {recordCount === 1 ? group.singularLabel : group.pluralLabel}
         </Text>
       </Column>
     </Row>
@@ -92,15 +98,18 @@ export function RestorePreview({ summary }: { summary: RestoreSummary }): ReactN
   const hasSyncFailed = useSyncStatus(({ state }) => state === 'failed')
   const addedGroups = RECORD_GROUPS.map((group) => ({
     group,
-    count: group.recordTypes.reduce((sum, recordType) => sum + (addedCounts[recordType] ?? 0), 0),
-  })).filter(({ count }) => count > 0)
+    recordCount: group.recordTypes.reduce(
+      (sum, recordType) => sum + (addedCounts[recordType] ?? 0),
+      0,
+    ),
+  })).filter(({ recordCount }) => recordCount > 0)
 
   return (
     <>
       {addedCount > 0 && (
         <Grid minColumnWidth={130}>
-          {addedGroups.map(({ group, count }) => (
-            <AddedCount key={group.pluralLabel} group={group} count={count} />
+          {addedGroups.map(({ group, recordCount }) => (
+            <AddedCount key={group.pluralLabel} group={group} recordCount={recordCount} />
           ))}
         </Grid>
       )}

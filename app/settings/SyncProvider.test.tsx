@@ -39,7 +39,7 @@ it('shows the Dashboard while the first sync is still running', async () => {
   expect(screen.getByText('No entries yet this season')).toBeVisible()
 })
 
-it('replaces first run with the lawns that the account already has', async () => {
+it('replaces first run with the properties that the account already has', async () => {
   await syncStore.push([frontProperty, sideProperty])
 
   await renderSyncedApp([])
@@ -68,8 +68,8 @@ it('sends a save that follows a failed sync when the app goes to the background'
   expect([...syncStore.account.values()]).toContainEqual(expect.objectContaining({ heightIn: 3.5 }))
 })
 
-describe('when the selected lawn is deleted on another device', () => {
-  it('switches to the next lawn', async () => {
+describe('when the selected property is deleted on another device', () => {
+  it('switches to the next property', async () => {
     await renderSyncedApp([frontProperty, sideProperty])
 
     await deleteOnOtherDevice(frontProperty)
@@ -78,7 +78,7 @@ describe('when the selected lawn is deleted on another device', () => {
     expect(screen.getByRole('button', { name: 'Side, switch lawn' })).toBeVisible()
   })
 
-  it('names the deleted lawn', async () => {
+  it('names the deleted property', async () => {
     await renderSyncedApp([frontProperty, sideProperty])
 
     await deleteOnOtherDevice(frontProperty)
@@ -95,7 +95,7 @@ describe('when the selected lawn is deleted on another device', () => {
     expect(screen.getByText(/You’re now looking at Side\./)).toBeVisible()
   })
 
-  it('returns to first run when it was the only lawn', async () => {
+  it('returns to first run when it was the only property', async () => {
     await renderSyncedApp([frontProperty])
 
     await deleteOnOtherDevice(frontProperty)
@@ -104,7 +104,7 @@ describe('when the selected lawn is deleted on another device', () => {
     expect(screen.getByText('Add your first lawn')).toBeVisible()
   })
 
-  it('closes its open form, so that the entry is not saved to another lawn', async () => {
+  it('closes its open form, so that the entry is not saved to another property', async () => {
     await renderSyncedApp([frontProperty, sideProperty])
     await pressButton('Add entry')
     await pressButton('Mow')
@@ -117,7 +117,7 @@ describe('when the selected lawn is deleted on another device', () => {
   })
 })
 
-it('shows no notice when another lawn is deleted on another device', async () => {
+it('shows no notice when another property is deleted on another device', async () => {
   await renderSyncedApp([frontProperty, sideProperty])
 
   await deleteOnOtherDevice(sideProperty)

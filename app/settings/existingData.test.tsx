@@ -26,7 +26,7 @@ it.each([
   expect(screen.getByText(title)).toBeVisible()
 })
 
-it('opens the Dashboard when a sync finds a lawn', async () => {
+it('opens the Dashboard when a sync finds a property', async () => {
   const { syncStore } = await openExistingData()
   syncStore.account.set(PROPERTY.id, PROPERTY)
 
@@ -43,7 +43,7 @@ it('leads to the sync setup when the cloud is unavailable', async () => {
   expect(screen.getByRole('switch', { name: 'Sync across devices' })).toBeVisible()
 })
 
-it('brings the lawns back when sync is turned on after a device erase', async () => {
+it('restores the properties when sync is turned on after a device erase', async () => {
   await renderApp({ records: [PROPERTY] })
   await pressButton('Settings')
   await pressButton(/^Erase all data/)

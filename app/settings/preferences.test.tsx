@@ -36,7 +36,7 @@ it('applies the dark appearance', async () => {
   expect(services.systemUi.applyAppearance).toHaveBeenLastCalledWith('dark', '#0C130F')
 })
 
-it('stores the season start month on the lawn', async () => {
+it('stores the season start month on the property', async () => {
   const { services } = await openSettings()
 
   await pressButton(/^Season starts/)

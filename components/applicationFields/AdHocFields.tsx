@@ -6,7 +6,7 @@ import { isBlank } from '@/domain/fieldSchemas'
 import { FORM_OPTIONS } from '@/domain/labels'
 import { findProductByName } from '@/domain/productSuggestion'
 import { getProducts } from '@/domain/queries'
-import { type Product } from '@/domain/records'
+import type { Product } from '@/domain/records'
 import { useDatabase } from '@/hooks/useAppStore'
 
 import { useApplicationFields } from './useApplicationFields'

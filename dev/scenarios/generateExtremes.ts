@@ -5,11 +5,11 @@ import { getSeasonWindow } from '@/domain/season'
 import { RecordGenerator } from './RecordGenerator'
 import { SAMPLE_PRODUCTS } from './sampleProducts'
 
-const FEEDING_COUNT = 60
+const APPLICATION_COUNT = 60
 const SEASON_START_MONTH = 9
 
 /**
- * Values that strain a layout. The September season that contains `today` has 60 feedings, spread
+ * Values that strain a layout. The September season that contains `today` has 60 applications, spread
  * over all of it, that pass the goal; view it in August to see them all behind today's marker.
  */
 export function generateExtremes(today: IsoDate): DataRecord[] {
@@ -51,14 +51,21 @@ export function generateExtremes(today: IsoDate): DataRecord[] {
   generator.addRestock(fertilizer, 12_000, firstDate)
   generator.addRestock(herbicide, 2, firstDate)
 
-  for (let feedingIndex = 0; feedingIndex < FEEDING_COUNT; feedingIndex++) {
-    const use = { property, product: fertilizer, rate: 0.06 + generator.getRandomInteger(6) / 100 }
-    generator.addApplication({ ...use, date: addToDate(startDate, feedingIndex * 5, 'day') })
-    if (feedingIndex % 6 === 0)
+  for (let applicationIndex = 0; applicationIndex < APPLICATION_COUNT; applicationIndex++) {
+    const productUse = {
+      property,
+      product: fertilizer,
+      rate: 0.06 + generator.getRandomInteger(6) / 100,
+    }
+    generator.addApplication({
+      ...productUse,
+      date: addToDate(startDate, applicationIndex * 5, 'day'),
+    })
+    if (applicationIndex % 6 === 0)
       generator.addApplication({
-        ...use,
+        ...productUse,
         rate: 0.38,
-        date: addToDate(firstDate, feedingIndex * 5, 'day'),
+        date: addToDate(firstDate, applicationIndex * 5, 'day'),
       })
   }
   for (const dayOffset of [0, 1, 2]) {

@@ -75,9 +75,9 @@ export function generateHistory(options: HistoryOptions): DataRecord[] {
       let stock = stockByProduct.get(product) ?? 0
       for (const property of properties) {
         const rateFactor = isPastSeason ? 0.75 + generator.getRandomInteger(7) * 0.05 : 1
-        const use = { property, product, date, rate: rate * rateFactor, areaShare }
-        if (date > today) generator.addPlan(use, today)
-        else stock -= generator.addApplication(use, { note }).amount
+        const productUse = { property, product, date, rate: rate * rateFactor, areaShare }
+        if (date > today) generator.addPlan(productUse, today)
+        else stock -= generator.addApplication(productUse, { note }).amount
       }
       const packageCount = Math.ceil(-stock / (product.packageSize ?? 1))
       if (packageCount > 0) generator.addRestock(product, packageCount, addToDate(date, -2, 'day'))

@@ -20,7 +20,7 @@ async function openAdHocForm(page) {
   await pressButton(page, /^One-off product/)
 }
 
-async function enterFeeding(page) {
+async function enterFertilizerApplication(page) {
   await openFormWithProduct(page, /^Turf food/)
   await fillField(page, 'Amount used', '10.4')
 }
@@ -33,8 +33,12 @@ async function enterRateAboveCap(page) {
 
 export const STATES = [
   { name: 'applications-empty', parameters: { scenario: 'blank' }, open: openForm },
-  { name: 'applications-feeding', parameters: ENTHUSIAST, open: enterFeeding },
-  { name: 'applications-metric', parameters: { ...ENTHUSIAST, locale: 'de' }, open: enterFeeding },
+  { name: 'applications-feeding', parameters: ENTHUSIAST, open: enterFertilizerApplication },
+  {
+    name: 'applications-metric',
+    parameters: { ...ENTHUSIAST, locale: 'de' },
+    open: enterFertilizerApplication,
+  },
   {
     name: 'applications-product-sheet',
     parameters: ENTHUSIAST,
@@ -119,7 +123,7 @@ export const STATES = [
     name: 'applications-area-note',
     parameters: ENTHUSIAST,
     async open(page) {
-      await enterFeeding(page)
+      await enterFertilizerApplication(page)
       await fillField(page, 'Area treated', '50,000')
     },
   },

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { fillField, pressButton, renderApp } from '../renderApp'
 
-it('shows an empty season with nitrogen at 0 after the first lawn is added', async () => {
+it('shows an empty season with nitrogen at 0 after the first property is added', async () => {
   await renderApp()
 
   await fillField('Lawn name', 'Front')

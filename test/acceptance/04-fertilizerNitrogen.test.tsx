@@ -4,7 +4,7 @@ import { openApplicationForm, readStoredApplications, selectProduct } from '../a
 import { createApplication, createProduct, createProperty } from '../factories'
 import { fillField, pressButton, renderApp } from '../renderApp'
 
-async function logFeeding() {
+async function logFertilizerApplication() {
   await openApplicationForm()
   await selectProduct('Turf food')
   await fillField('Amount used', '10.4')
@@ -14,7 +14,7 @@ async function logFeeding() {
 it('stores about 0.50 lb N per 1,000 for 10.4 lb of 24% N on 5,000 sq ft', async () => {
   const { services } = await renderApp({ records: [createProperty(), createProduct({ nPct: 24 })] })
 
-  await logFeeding()
+  await logFertilizerApplication()
 
   const [application] = await readStoredApplications(services)
   expect(application.nLbPer1k).toBeCloseTo(0.4992, 10)
@@ -27,7 +27,7 @@ it('raises the season total by 0.50, and keeps it after a restart', async () => 
   })
   expect(screen.getByRole('button', { name: /^Nitrogen · 2027 season, 1\.20 / })).toBeVisible()
 
-  await logFeeding()
+  await logFertilizerApplication()
   view.unmount()
   await renderApp({ storage: services.storage })
 
